@@ -1,0 +1,19 @@
+// Runs a command with TEST_DATABASE_URL set to a PostgreSQL that is removed afterwards:
+//   node scripts/withPostgres.js node --test test/server/
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { startThrowawayPostgres } from './throwawayPostgres.js';
+
+const [command, ...args] = process.argv.slice(2);
+const postgres = await startThrowawayPostgres();
+try {
+  const child = spawn(command, args, {
+    stdio: 'inherit',
+    env: { ...process.env, TEST_DATABASE_URL: postgres.url },
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal));
+  const [code] = await once(child, 'exit');
+  process.exitCode = code ?? 1;
+} finally {
+  await postgres.remove();
+}

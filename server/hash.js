@@ -1,0 +1,3 @@
+import { hash } from 'node:crypto';
+
+export const sha256 = (value) => hash('sha256', value);

@@ -1,0 +1,7 @@
+/** Announces the server, and on SIGINT or SIGTERM lets it finish the requests under way. */
+export async function runUntilSignalled({ url, stop }) {
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  console.log(`Tiens Bon is listening on ${url}`);
+  await signalled;
+  await stop();
+}
