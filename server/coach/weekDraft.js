@@ -1,0 +1,61 @@
+import { weekdayNames } from '#rules/coachDigest.js';
+import { givesBettingAdvice } from '#rules/safety/bettingAdvice.js';
+import { LANGUAGES, LIMITS } from '#rules/vocabulary.js';
+import { answerFormat, asPlainText, objectIn, screenText, textOf } from './modelText.js';
+
+const lowerCaseWeekdays = (language) => weekdayNames(language).map((name) => name.toLowerCase());
+const DAY_KEYS = lowerCaseWeekdays('en');
+const DAY_NAMES = LANGUAGES.flatMap(lowerCaseWeekdays);
+const ANY_DAY = DAY_NAMES.join('|');
+const DAY_HEADING = new RegExp(`^(${ANY_DAY})\\s*(?:[:,–—-]\\s*|$|\\b)`, 'i');
+const PARTING_WORDS = new RegExp(`(?<!(?:${ANY_DAY})\\W*)\n\n(?!${ANY_DAY})\\p{L}.*$`, 'iu');
+const BULLET = /^\s*(?:[-•–]|\d+[.)])?\s*/;
+
+/** 0 to 6, or -1 for any other word. */
+const dayNamed = (name) => DAY_NAMES.indexOf(name.toLowerCase()) % DAY_KEYS.length;
+
+export const WEEK_FORMAT = answerFormat(
+  'week_plan',
+  Object.fromEntries(DAY_KEYS.map((key) => [key, { type: 'array', items: { type: 'string' } }])),
+);
+
+const actionsInObject = (plan) =>
+  Object.entries(plan)
+    .flatMap(([name, texts]) => [texts].flat().map((text) => ({ day: dayNamed(name), text })))
+    .filter(({ day, text }) => day >= 0 && typeof text === 'string');
+
+/** Lines under a day's name go to that day. With no day named, each sentence gets a day of its own. */
+function actionsInProse(prose) {
+  const lines = asPlainText(prose)
+    .replace(PARTING_WORDS, '')
+    .split('\n')
+    .map((line) => line.replace(BULLET, ''));
+  const actions = [];
+  for (const line of lines) {
+    const [heading = '', name] = DAY_HEADING.exec(line) ?? [];
+    const day = name ? dayNamed(name) : actions.at(-1)?.day;
+    if (day !== undefined) actions.push({ day, text: line.slice(heading.length) });
+  }
+  if (actions.length > 0) return actions;
+  return lines
+    .flatMap((line) => line.split(/(?<=[.!?]) /))
+    .filter((sentence) => /[^:?\s]\s*$/.test(sentence))
+    .map((text, index) => ({ day: index % DAY_KEYS.length, text }));
+}
+
+export function readWeekDraft(answer, language) {
+  const listed = actionsInObject(objectIn(answer.content) ?? {});
+  const prose = listed.length > 0 ? listed.map(({ text }) => text).join('\n') : textOf(answer);
+  if (givesBettingAdvice(prose)) return { problem: 'betting_advice' };
+  if (listed.length === 0 && /[{}[\]]/.test(prose)) return { problem: 'unreadable' };
+
+  const actions = (listed.length > 0 ? listed : actionsInProse(prose))
+    .map(({ day, text }) => ({ day, text: screenText(text, language, LIMITS.weekAction).text, done: false }))
+    .filter(({ text }) => text);
+  const items = DAY_KEYS.flatMap((_, day) =>
+    actions.filter((action) => action.day === day).slice(0, LIMITS.actionsPerDay),
+  );
+  if (items.length === 0) return { problem: 'unreadable' };
+  const text = items.map((item) => `${weekdayNames(language)[item.day]} – ${item.text}`).join('\n');
+  return { value: { text, items } };
+}
