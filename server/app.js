@@ -1,22 +1,43 @@
+import compression from 'compression';
 import express from 'express';
 import { accountRoutes } from './accounts/routes.js';
 import { appleRoutes } from './apple/routes.js';
 import { articleRoutes } from './articles/routes.js';
 import { coachRoutes } from './coach/routes.js';
+import { deletionRoutes } from './deletion/routes.js';
 import { fixtureRoutes } from './fixtures/routes.js';
+import { jsonBody } from './http/body.js';
 import { answerError, ApiError } from './http/errors.js';
+import { noStore, securityHeaders } from './http/headers.js';
+import { legalRoutes, webAppFiles } from './pages/routes.js';
 import { subscriptionRoutes } from './subscription/routes.js';
+import { syncRoutes } from './sync/routes.js';
 
-const FEATURES = [accountRoutes, appleRoutes, coachRoutes, subscriptionRoutes, articleRoutes, fixtureRoutes];
+const FEATURES = [
+  accountRoutes,
+  appleRoutes,
+  deletionRoutes,
+  coachRoutes,
+  subscriptionRoutes,
+  articleRoutes,
+  fixtureRoutes,
+  legalRoutes,
+];
 
-export function createApp(services, { moreRoutes = [] }) {
+export function createApp(services, { webRoot, moreRoutes = [] }) {
   const app = express();
-  app.use(express.json({ limit: '100kb' }));
+  app.set('trust proxy', services.settings.TRUST_PROXY);
+  app.use(securityHeaders, noStore, compression());
+
+  // Sync comes before the shared body parser, since it takes larger bodies.
+  app.use(syncRoutes(services), jsonBody());
+  for (const routes of [...FEATURES, ...moreRoutes]) app.use(routes(services));
   app.get('/health', async (req, res) => {
     await services.db.query('SELECT 1');
     res.json({ status: 'ok' });
   });
-  for (const routes of [...FEATURES, ...moreRoutes]) app.use(routes(services));
+  if (webRoot) app.use(webAppFiles(webRoot));
+
   app.use(() => {
     throw new ApiError(404, 'not_found');
   });

@@ -2,6 +2,7 @@ import { createRequireSession } from './accounts/sessions.js';
 import { createApp } from './app.js';
 import { loadArticles } from './articles/library.js';
 import { openDatabase } from './db/database.js';
+import { startHousekeeping } from './housekeeping.js';
 import { listen } from './http/listen.js';
 import { createLimit } from './http/rateLimit.js';
 import { createLog } from './log.js';
@@ -17,6 +18,7 @@ export async function startServer({
   ...appOptions
 }) {
   const db = await openDatabase(settings, log);
+  const limit = createLimit(db);
   try {
     const services = {
       db,
@@ -26,13 +28,14 @@ export async function startServer({
       mailer: createMailer(settings),
       store: await openStore(db),
       articles: await loadArticles(),
-      requireSession: createRequireSession(db),
-      limit: createLimit(db),
+      requireSession: createRequireSession(db, limit),
+      limit,
     };
     const { url, drain } = await listen(createApp(services, appOptions), settings);
+    const stopHousekeeping = startHousekeeping(services);
 
     const stop = async () => {
-      await drain();
+      await Promise.all([drain(), stopHousekeeping()]);
       await db.close();
     };
     return { url, services, stop };

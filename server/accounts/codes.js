@@ -22,8 +22,11 @@ export async function isCodeLive(db, { email, code }, now) {
   return rowCount > 0;
 }
 
-/** False if another request has spent it first. */
+/** Spends the code along with the address's others. False if another request got there first. */
 export async function spendCode(client, { email, code }, now) {
-  const { rowCount } = await client.query(`DELETE FROM ${LIVE_CODE}`, [email, hashCode(email, code), now]);
+  const { rowCount } = await client.query(
+    `DELETE FROM email_codes WHERE email = $1 AND EXISTS (SELECT FROM ${LIVE_CODE})`,
+    [email, hashCode(email, code), now],
+  );
   return rowCount > 0;
 }

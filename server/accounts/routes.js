@@ -50,7 +50,9 @@ export function accountRoutes({ db, log, mailer, now, requireSession, limit }) {
     await wrongCodes.consume(input.email);
     if (!(await isCodeLive(db, input, now()))) throw wrongCode();
     await wrongCodes.refund(input.email);
-    res.json(await setPassword(db, input, now()));
+    const session = await setPassword(db, input, now());
+    await wrongPasswords.reset(input.email);
+    res.json(session);
   });
 
   router.post('/auth/signin', perNetwork, async (req, res) => {

@@ -31,9 +31,17 @@ export async function findSessionUser(db, tokenHash) {
   return rows[0]?.user_id;
 }
 
-export const createRequireSession = (db) => async (req, res, next) => {
-  const tokenHash = tokenHashOf(req);
-  req.userId = await findSessionUser(db, tokenHash);
-  if (!req.userId) throw await sessionRefusal(db, tokenHash);
-  next();
-};
+/** Keeps the session from being pruned as forgotten. */
+export const markSessionUsed = (db, tokenHash) =>
+  db.query('UPDATE sessions SET used_on = current_date WHERE token_hash = $1', [tokenHash]);
+
+/** The middleware that sets `req.userId`, and counts the call against the account. */
+export function createRequireSession(db, limit) {
+  const perAccount = limit({ name: 'calls', points: 3000, seconds: 300 });
+  return async (req, res, next) => {
+    const tokenHash = tokenHashOf(req);
+    req.userId = await findSessionUser(db, tokenHash);
+    if (!req.userId) throw await sessionRefusal(db, tokenHash);
+    await perAccount(req, res, next);
+  };
+}

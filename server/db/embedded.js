@@ -39,11 +39,8 @@ export async function startEmbeddedPostgres(dataDir) {
       user: 'postgres',
       database: 'postgres',
       ssl: false,
-      // All connections share one backend: two would mix their queries, and a new one would
-      // trip over the prepared statements of the last.
-      max: 1,
+      max: 1, // All connections share one backend, so two would mix their queries.
       idleTimeoutMillis: 0,
-      onConnect: (client) => client.query('DEALLOCATE ALL'),
     },
     async stop() {
       await socket.stop();
