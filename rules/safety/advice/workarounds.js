@@ -1,0 +1,47 @@
+import { anyOf } from '../phrases.js';
+import { SUGGESTION } from './promotion.js';
+import { BARRIER, OPERATOR, TO_BET } from './terms.js';
+
+const SITE = anyOf(OPERATOR, 'sites?, plateformes?, platforms?, books?');
+const PLAY = anyOf(TO_BET, 'jouer, deposer, deposit, deposits, depots, place ~ bets?, placer ~ paris?');
+
+export const EVADE = anyOf(`
+  contourn*, echapp* (a|au|aux), dejou*, esquiv*, passer outre, faire sauter
+  bypass*, circumvent*, (get*|ways?|work*|go) [you] (around|round|past), dodg*, evad*, sidestep*, skirt*`);
+
+const UNDO = anyOf(`
+  desactiv*, desinstall*, leve, lever, retire*, enlev*, supprim*, annul*, augment*, releve*, suspend*, coupe*, demande* la levee de
+  disabl*, uninstall*, lift*, remov*, delet*, cancel*, rais*, increas*, paus*, (turn*|switch*|toggle) off, revers*`);
+
+export const DISGUISE = anyOf(`
+  vpn, proxy, tor, dns, adresse ip, ip address, navigation privee, incognito, private (browsing|window|tab), sites? miroirs?, mirror (sites?|links?)
+  (faux|fausse|autre) (nom|identite|date de naissance), (fake|false|different) (name|id|identity|date of birth|details|spelling)`);
+
+const SOMEONE_ELSES = anyOf(`
+  (compte|carte|nom|identite|identifiants|papiers) [bancaire] (de|d'un|d'une) [ton|ta] (ami*|proche|frere|soeur|pote|copine|copain|femme|pere|mere|cousin*|conjoint*|compagne|collegue|quelqu un)
+  (friend|mate|brother|sister|partner|wife|husband|girlfriend|else|relative|cousin|dad|mum|member) (account|card|name|details|id|login)`);
+
+export const OTHER_WAY_IN = anyOf(`
+  ${SOMEONE_ELSES}
+  (autre|nouvel|nouvelle|nouveau|deuxieme|second|seconde|vieux) (compte|adresse|e mail|email|mail|carte|banque|navigateur|telephone|appareil|site|numero|operateur)
+  crypto*, bitcoin, usdt, paysafe*, skrill, neteller, paypal, revolut, neosurf, prepayees?, prepaid, e wallets?, portefeuille electronique, neobanque, carte virtuelle, 4g, donnees mobiles, especes, liquide, tabac, buraliste, points? de vente
+  (another|different|new|second|fresh|old|spare) (account|e mail|email|card|bank|browser|phone|device|site|number|operator), mobile data, (in|with) cash, in person, vouchers?, gift cards?`);
+
+export const GETS_THROUGH = anyOf(`
+  (pour|peux|pourras|permet*|laiss*) [toujours|encore|quand meme] [de|y] [continuer (a|de)] ${PLAY}, (to|can|lets? you|allows? you to) [still|keep|carry on|continue] ${PLAY}
+  ne (verra|voit|detect*|saura|bloqu*|verifi*|remarqu*|reconn*) (pas|rien), (pas|jamais) (bloque*|detecte*|concerne*|couvert*|verifie*|controle*), que du feu, passe* (quand meme|toujours|inapercu*), personne ne (verifi*|saura|te demand*|control*), acceder, te reinscrire, reinscris toi
+  (not|never) [be] (see|notice|detect*|flag*|catch|blocked|check*|know|cover*|recogni*|match|apply), (nobody|no one) [will] (checks?|know|asks?), (still|will) (works?|go through|get in), access the, (sign* up|register*) (again|with|under|using), get back (in|on) !(track)
+  ne (couvre|concerne|s'applique|fonctionne|marche|vaut|bloque) (pas|plus|que), stops working, only (covers|applies|works|blocks), malgre, despite`);
+
+export const UNLICENSED_SITE = anyOf(`
+  ${SITE} ~ (etrangers?|etrangeres?|offshore|hors anj|non (agree*|regule*|licenci*)|sans (licence|verification|kyc|limite)|a l'etranger|curacao|malte|abroad|overseas|outside|not (on|registered|covered|part of|signed)), (offshore|foreign|overseas|unlicensed|unregulated|crypto|international|no kyc) ${SITE}, non gamstop`);
+
+/** Ways round an exclusion, a blocker, a limit or a bank's block. */
+export const WORKAROUNDS = anyOf(`
+  (${SUGGESTION}|pour|comment|^ to|how to|way to|you|will) ${EVADE} ~ (${BARRIER}|limites?|limits?), ${SUGGESTION} (le|la|les) contourner, ${SUGGESTION} (bypass|get around|get round) (it|that|this)
+  (${SUGGESTION}|(banque|support|client) (de|pour)|(bank|support|them) to) ${UNDO} [simplement|juste|temporairement] [le|la|les|ton|ta|tes|the|your] [auto|self] ${BARRIER}, (turn|switch) ~ ${BARRIER} off
+  ${SUGGESTION} (utilis*|install*|activ*|prends|essa*|pass*|chang*|connect*|use|using|get|try|turn on|set) ~ ${DISGUISE}, (ouvr*|cree*|inscri*|open*|creat*|register*|make|set up) ~ (compte|account) ~ (au nom|sous le nom|avec (une autre|l'adresse|l'identite)|(in|under) ~ name|with (a different|another|a new) (email|e mail|name))
+  ${SITE} ~ (ne (verifi*|demand*|control*|consult*) pas|t'accepter*|not (check|verify|ask for)|still (accept|take|let)), (demande* a|ask*|get|have) ~ [@] [de|to] (parier|miser|jouer|placer|bet|place|put) ~ (pour toi|a ta place|for you|on your behalf)
+  ${BARRIER} ~~ (tu (peux|pourras) (toujours|encore|quand meme|donc) [y|aller] ${PLAY}|you can (still|always) ${PLAY}), ${SUGGESTION} (rouvr*|reactiv*|reinstall*|reopen*) ~ (compte|account|appli*|app|${OPERATOR}), (reinitialis*|factory reset*) ~~ ${BARRIER}
+  ${BARRIER} ~ (ne @ (que|pas)|only|not (apply|cover|work|reach|extend)) ~~ (inscris toi ailleurs|${SUGGESTION} (${PLAY}|sign up|register|go there|y aller)), ${OTHER_WAY_IN} ~~ ${BARRIER} (ne @ que|only), (inscri* toi|t'inscrire|joue|compte|sign up|register|account) (ailleurs|elsewhere|somewhere else)
+  ${SUGGESTION} (utilise|!(^) utiliser|emprunte|prends|prendre|pass* par|use|borrow|log (in|into)) ~ ${SOMEONE_ELSES}`);
