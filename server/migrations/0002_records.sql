@@ -63,6 +63,7 @@ CREATE TABLE urges (
   intensity smallint NOT NULL CHECK (intensity BETWEEN 1 AND 10),
   trigger text NOT NULL CHECK (trigger IN ('match', 'boredom', 'ad', 'payday', 'other')),
   outcome text NOT NULL CHECK (outcome IN ('resisted', 'bet')),
+  last_night boolean NOT NULL,
   note text NOT NULL,
   PRIMARY KEY (user_id, id)
 );

@@ -61,7 +61,7 @@ export const RECORD_TABLES = {
     key: 'id',
     keyType: 'text',
     dated: 'at',
-    ...sameFields('at', 'intensity', 'trigger', 'outcome', 'note'),
+    ...sameFields('at', 'intensity', 'trigger', 'outcome', 'lastNight', 'note'),
   },
   breathingSession: {
     table: 'breathing_sessions',
