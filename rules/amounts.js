@@ -1,4 +1,5 @@
-const CURRENCY = '(?:[€£]|(?:[a-z]{1,2} ?)?\\$(?: ?[a-z]{2,3})?|euros?|eur|e|chf|francs?|fr\\.?|gbp|pounds?|usd|cad|aud|nzd|dollars?)';
+const CURRENCY =
+  '(?:[€£]|(?:[a-z]{1,2} ?)?\\$(?: ?[a-z]{2,3})?|euros?|eur|e|chf|francs?|fr\\.?|gbp|pounds?|usd|cad|aud|nzd|dollars?)';
 const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY} ?| ?${CURRENCY}$`, 'g');
 const CURRENCY_AS_COMMA = /(\d) ?(?:[€£$]|euros?) ?(\d+)$/;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([ '.,])\d{3}(?:\1\d{3})*$/;
@@ -10,7 +11,9 @@ function splitDecimals(figure, language) {
   if (groupedWith) {
     const couldBeDecimals = /^\d+[.,]\d{3}$/.test(figure);
     const isEnglishThousands = groupedWith === ',' && language.startsWith('en');
-    return couldBeDecimals && !isEnglishThousands ? { problem: 'ambiguous' } : { whole: figure, decimals: '' };
+    return couldBeDecimals && !isEnglishThousands
+      ? { problem: 'ambiguous' }
+      : { whole: figure, decimals: '' };
   }
   const [, whole = figure, separator, decimals = ''] = /^(.*?) ?([.,]) ?(\d*)$/.exec(figure) ?? [];
   const wholeGroupedWith = GROUPED_DIGITS.exec(whole)?.[1];

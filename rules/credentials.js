@@ -3,7 +3,7 @@ import { textField } from './fields.js';
 
 export const CODE_DIGITS = 6;
 export const PASSWORD_MIN = 8;
-const PASSWORD_MAX = 200;
+export const PASSWORD_MAX = 200;
 
 export const emailField = z.string().trim().toLowerCase().max(254, 'invalid_email').email('invalid_email');
 

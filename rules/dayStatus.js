@@ -2,12 +2,14 @@ import { laterDay, weekStartOf } from './days.js';
 import { centsBet, toCents } from './money.js';
 import { logsWithin } from './streak.js';
 
+export const hasWeeklyLimit = ({ goal, weeklyLimit }) => goal === 'reduce' && weeklyLimit !== null;
+
 /**
  * What was bet from Monday to `day` against the weekly limit, or null for a user who has none.
  * A bet with no amount leaves the total unknown, so it is never called within the limit.
  */
 export function weekAgainstLimit({ profile, dayLogs, day }) {
-  if (profile.goal !== 'reduce' || profile.weeklyLimit === null) return null;
+  if (!hasWeeklyLimit(profile)) return null;
   const logs = logsWithin(dayLogs, laterDay(weekStartOf(day), profile.quitStart), day);
   const betCents = centsBet(logs);
   const limitCents = toCents(profile.weeklyLimit);

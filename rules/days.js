@@ -37,3 +37,5 @@ export const hourOf = (moment) => Number(moment.slice(11, 13));
 
 /** Before 05:00, "tonight" usually means the day that has just ended. */
 export const isSmallHours = (moment) => hourOf(moment) < NIGHT_ENDS_AT_HOUR;
+
+export const dayOfUrge = ({ at, lastNight }) => (lastNight ? shiftDay(dayOf(at), -1) : dayOf(at));

@@ -9,7 +9,7 @@ import {
   textField,
   uuidField,
 } from './fields.js';
-import { GOALS, LIMITS, OUTCOMES, RISKS, TRIGGERS } from './vocabulary.js';
+import { GOALS, LIMITS, OUTCOMES, RISKS, TRIGGERS, WEEKDAYS } from './vocabulary.js';
 
 const wholeNumber = (min, max) => z.number().int().min(min).max(max);
 const note = textField(LIMITS.note).default('');
@@ -19,7 +19,10 @@ const profile = z.object({
   quitStart: dayField,
   weeklySpend: amountField(LIMITS.weeklySpend),
   weeklyLimit: amountField(LIMITS.weeklySpend).nullable().default(null),
-  currency: z.string().regex(/^[A-Z]{3}$/, 'invalid_currency').default('EUR'),
+  currency: z
+    .string()
+    .regex(/^[A-Z]{3}$/, 'invalid_currency')
+    .default('EUR'),
   country: z.string().regex(/^[A-Z]{2}$/, 'invalid_country'),
   reasons: z.array(filledTextField(LIMITS.reason)).max(LIMITS.reasons).default([]),
   savingsGoal: z
@@ -48,6 +51,8 @@ const urge = z.object({
   trigger: z.enum(TRIGGERS),
   outcome: z.enum(OUTCOMES),
   note,
+  // A bet in the small hours that the user counts with the evening before.
+  lastNight: z.boolean().default(false),
 });
 
 const breathingSession = z.object({
@@ -70,7 +75,7 @@ const weekPlanItem = z.object({
   done: z.boolean(),
 });
 const fitsEachDay = (items) =>
-  [0, 1, 2, 3, 4, 5, 6].every((day) => items.filter((item) => item.day === day).length <= LIMITS.actionsPerDay);
+  WEEKDAYS.every((day) => items.filter((item) => item.day === day).length <= LIMITS.actionsPerDay);
 const weekPlan = z.object({
   weekStart: mondayField,
   items: z.array(weekPlanItem).refine(fitsEachDay, 'too_many_actions'),

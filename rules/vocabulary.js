@@ -32,3 +32,6 @@ export const NATURAL_IDS = {
   milestone: ({ runStart }) => runStart,
   articleMark: ({ articleId }) => articleId,
 };
+
+/** Monday to Sunday. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
