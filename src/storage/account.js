@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { Failure, requestWithToken, server } from '@/shared/api';
+import { eraseSharedFiles } from '@/shared/platform/files';
+import { cancelAllReminders } from './reminderSchedule';
+import { forgetLogin, readLogin, saveLogin } from './savedLogin';
+import { openSession } from './session';
+import { eraseUserKeys } from './userDisk';
+
+/**
+ * Who uses the app. `phase` is `starting`, `unreadable` (with `failure`), `signedOut` (with a `reason`
+ * where there is one to tell), `signedIn` (with `session`) or `deleting` (with `login`).
+ */
+export const useAccount = create(() => ({ phase: 'starting', session: null }));
+
+const enter = (phase, details) => useAccount.setState({ phase, session: null, ...details }, true);
+
+const rememberLogin = (login) =>
+  saveLogin(login).catch((cause) => {
+    throw new Failure('storage_failed', { cause });
+  });
+
+/** The entries go before the login does, so that an interrupted clean-up is found and finished. */
+async function clearDevice({ userId }, { keepEntries = false } = {}) {
+  await cancelAllReminders();
+  eraseSharedFiles();
+  if (!keepEntries) await eraseUserKeys(AsyncStorage, userId);
+  await forgetLogin();
+}
+
+async function endSession(session, { reason, keepEntries } = {}) {
+  try {
+    await session.close();
+    await clearDevice(session.login, { keepEntries });
+    enter('signedOut', { reason });
+  } catch (failure) {
+    enter('unreadable', { failure });
+  }
+}
+
+/** Opens whatever this device was doing when the app last ran. */
+export async function restoreAccount() {
+  try {
+    const login = await readLogin();
+    if (!login) return enter('signedOut');
+    if (login.deleting) return enter('deleting', { login });
+    const session = await openSession({
+      login,
+      storage: AsyncStorage,
+      server,
+      newId: () => randomUUID(),
+      onUnauthorized: ({ code }) =>
+        endSession(
+          session,
+          code === 'account_deleted' ? { reason: 'deleted' } : { reason: 'expired', keepEntries: true },
+        ),
+    });
+    enter('signedIn', { session });
+  } catch (failure) {
+    enter('unreadable', { failure });
+  }
+}
+
+export async function signIn(login) {
+  await rememberLogin(login);
+  await restoreAccount();
+}
+
+export async function signOut() {
+  const { session } = useAccount.getState();
+  await endSession(session);
+  // Offline, the server keeps a session whose token no longer exists anywhere.
+  requestWithToken(session.login.token)('POST', '/auth/signout', { body: {} }).catch(() => {});
+}
+
+/** The intent is saved before the server hears of it, so a relaunch carries on. */
+export async function beginDeletion() {
+  const { session } = useAccount.getState();
+  const login = { ...session.login, deleting: true };
+  await rememberLogin(login);
+  await session.close();
+  await cancelAllReminders();
+  enter('deleting', { login });
+}
+
+/** Starts or follows the server's deletion job, and resolves with its `{state, step}`. */
+export async function followDeletion() {
+  const { login } = useAccount.getState();
+  const job = await requestWithToken(login.token)('DELETE', '/account').catch((failure) => {
+    if (failure.status !== 401) throw failure;
+    return { state: 'refused' };
+  });
+  if (job.state === 'done' || job.state === 'refused') {
+    await clearDevice(login, { keepEntries: job.state === 'refused' });
+    enter('signedOut', { reason: job.state === 'done' ? 'deleted' : 'deletionRefused' });
+  }
+  return job;
+}

@@ -1,0 +1,20 @@
+export { beginDeletion, followDeletion, restoreAccount, signIn, signOut, useAccount } from './account';
+export {
+  SessionContext,
+  useAiConsent,
+  useCoachStatus,
+  useCountry,
+  useDeviceValue,
+  useDraft,
+  useEntries,
+  useIsPro,
+  useProfile,
+  useRecord,
+  useRecords,
+  useSession,
+} from './hooks';
+export { keepReminders } from './reminderSchedule';
+export { useAiDraft } from './useAiDraft';
+export { useHistory } from './useHistory';
+export { useSyncStatus } from './useSyncStatus';
+export { useSyncTriggers } from './useSyncTriggers';

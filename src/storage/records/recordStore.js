@@ -1,0 +1,73 @@
+import { RECORD_SCHEMAS } from '#rules/records.js';
+import { LIMITS, NATURAL_IDS } from '#rules/vocabulary.js';
+import { createQueue } from '../queue.js';
+import { REJECTED, UNSENT } from './chunkFormat.js';
+import { openEntryTable } from './entryTable.js';
+import { reconcile, toChange } from './reconcile.js';
+
+/** One user's records on this device, and their side of the sync protocol. */
+export async function openRecordStore({ disk, now, newId }) {
+  let wasDamaged = false;
+  const table = await openEntryTable(disk, () => {
+    wasDamaged = true;
+    return disk.remove(['cursor']);
+  });
+  let cursor = await disk.read('cursor');
+  const inTurn = createQueue();
+
+  async function stampAndPut(edits, blind) {
+    const clock = blind ? 0 : Math.max(0, now());
+    const entries = edits.map((edit) => {
+      const previousStamp = table.find(edit.kind, edit.id)?.stamp ?? -1;
+      return { ...edit, stamp: Math.max(clock, previousStamp + 1), mark: UNSENT };
+    });
+    await table.put(entries);
+    return entries;
+  }
+
+  function validate({ kind, id, data }) {
+    if (data === null) return { kind, id, data };
+    const clean = RECORD_SCHEMAS[kind].parse(data);
+    return { kind, id: NATURAL_IDS[kind]?.(clean) ?? id ?? newId(), data: clean };
+  }
+
+  const read = (kind, id) => table.find(kind, id)?.data ?? null;
+
+  return {
+    state: table.state,
+    wasDamaged,
+    read,
+
+    /**
+     * Saves `{kind, id?, data}` edits in one write (null data deletes) and returns their undo.
+     * A `blind` write fills a gap: it loses to anything real, here or on another device.
+     */
+    write: (edits, { blind = false } = {}) =>
+      inTurn(async () => {
+        const valid = edits.map(validate).filter(({ kind, id }) => !(blind && read(kind, id)));
+        const before = valid.map(({ kind, id }) => ({ kind, id, data: read(kind, id) }));
+        const written = await stampAndPut(valid, blind);
+        const isStillOurs = ({ kind, id }, index) => table.find(kind, id).stamp === written[index].stamp;
+        return () => inTurn(() => stampAndPut(before.filter(isStillOurs), blind));
+      }),
+
+    resendRejected: () =>
+      inTurn(() => {
+        const rejected = table.state.getState().waiting.filter(({ mark }) => mark === REJECTED);
+        return table.put(rejected.map((entry) => ({ ...entry, mark: UNSENT })));
+      }),
+
+    /** Sends what is unsent and pulls what is new, page by page, through `send`. */
+    async exchange(send) {
+      const unsent = () => table.state.getState().waiting.filter(({ mark }) => mark === UNSENT);
+      let answer;
+      do {
+        const sent = unsent().slice(0, LIMITS.changesPerSync);
+        answer = await send({ cursor, changes: sent.map(toChange) });
+        await inTurn(() => table.put(reconcile(table, sent, answer)));
+        if (answer.cursor !== cursor) await disk.write([['cursor', answer.cursor]]);
+        cursor = answer.cursor;
+      } while (answer.more || unsent().length > 0);
+    },
+  };
+}
