@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { arrange, corner, panel, size, space, tone } from '../../theme';
+import { AppText } from '../layout/AppText';
+import { Glyph } from '../layout/Glyph';
+import { Field } from './Field';
+import { Touch } from './Touch';
+
+/**
+ * One of `options`, each `{value, label, icon?}`. `shape` is `pills`, `wide` or `fives` (five to a line).
+ * With `acts`, a tap does something at once, so the options are buttons rather than radios.
+ */
+export function ChoiceGroup({
+  label,
+  hideLabel,
+  options,
+  value,
+  onChange,
+  shape = 'pills',
+  acts,
+  hint,
+  error,
+}) {
+  return (
+    <Field label={!hideLabel && label} hint={hint} error={error}>
+      <View role={acts ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          const ink = isChosen ? 'ground' : 'text';
+          return (
+            <Touch
+              key={option.value}
+              {...(!acts && { role: 'radio', 'aria-checked': isChosen })}
+              aria-label={option.label}
+              style={[styles.option, styles[shape], isChosen && styles.chosen]}
+              onPress={() => onChange(option.value)}
+            >
+              {option.icon ? (
+                <Glyph name={option.icon} color={ink} size={26} />
+              ) : (
+                <AppText look="choice" color={ink} centred>
+                  {option.label}
+                </AppText>
+              )}
+            </Touch>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: {
+    ...panel.inset,
+    ...arrange.centred,
+    minHeight: size.control,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+  },
+  pills: { minHeight: size.target, paddingHorizontal: space.lg, borderRadius: corner.round },
+  wide: { flexGrow: 1, minWidth: '28%', paddingHorizontal: space.md },
+  fives: { flexGrow: 1, flexBasis: '16.5%' },
+  chosen: { backgroundColor: tone.held },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { HELP_BY_COUNTRY } from '#rules/helpLines.js';
+import { useAnnouncement } from '../../hooks';
+import { space } from '../../theme';
+import { dial } from '../../utils';
+import { ButtonRow } from '../controls/ActionButton';
+import { AppText } from '../layout/AppText';
+import { Card } from '../layout/Card';
+
+/** Short enough to stay pinned above a conversation. */
+export function CrisisLines({ country }) {
+  const { t } = useTranslation();
+  const help = HELP_BY_COUNTRY[country];
+  const text = help
+    ? t('help.crisisText', { name: help.crisis.name ?? t('help.crisisLine') })
+    : t('help.crisisNoLine');
+  useAnnouncement(text);
+  const call = (key, number) => ({ icon: 'phone', label: t(key, { number }), onPress: () => dial(number) });
+  return (
+    <Card role="alert" accent="sos" style={styles.card}>
+      <AppText look="note" color="text">
+        {text}
+      </AppText>
+      {help && (
+        <ButtonRow
+          buttons={[
+            { ...call('help.callCrisis', help.crisis.number), kind: 'urgent' },
+            call('help.callEmergency', help.emergency[0]),
+          ]}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: space.md, gap: space.sm } });

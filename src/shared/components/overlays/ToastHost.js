@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks';
+import { arrange, panel, size, space, tone } from '../../theme';
+import { ActionButton } from '../controls/ActionButton';
+import { AppText } from '../layout/AppText';
+import { hideToast, useToast } from './toasts';
+
+const SHOWN_MS = 7000;
+
+export function ToastHost() {
+  const { toast } = useToast();
+  const { bottom } = useSafeAreaInsets();
+  useAnnouncement(toast?.text);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(hideToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+
+  function act() {
+    hideToast();
+    toast.action.onPress();
+  }
+
+  return (
+    <View style={[styles.anchor, { bottom: bottom + size.tabBar + space.sm }]}>
+      <View role="status" style={styles.toast}>
+        <AppText look="choice" grow style={styles.text}>
+          {toast.text}
+        </AppText>
+        {toast.action && <ActionButton kind="link" label={toast.action.label} onPress={act} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { ...arrange.column, position: 'absolute', pointerEvents: 'box-none' },
+  toast: {
+    ...panel.inset,
+    ...arrange.row,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderWidth: 1,
+    borderColor: tone.outline,
+  },
+  text: { paddingVertical: space.lg },
+});

@@ -1,0 +1,7 @@
+// A browser keeps fields clear of the keyboard by itself, and BottomSheetTextInput throws there on blur.
+export { Fragment as KeyboardProvider } from 'react';
+export {
+  ScrollView as KeyboardAwareScrollView,
+  TextInput as BottomSheetTextInput,
+  View as KeyboardAvoidingView,
+} from 'react-native';

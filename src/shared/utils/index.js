@@ -1,0 +1,20 @@
+export { readAmountField } from './amountInput';
+export {
+  CURRENCY_REGIONS,
+  amountToText,
+  capitalise,
+  currencySign,
+  joinFacts,
+  showDay,
+  showDuration,
+  showMoney,
+  showNumber,
+  showPercent,
+  showTakeaway,
+  showWeek,
+  showWeekday,
+  weekdayInitial,
+} from './format';
+export { hapticDone, hapticTap } from './haptics';
+export { dial, openLegalPage, openLink, openStoreSubscriptions } from './openLink';
+export { textError } from './textInput';
