@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Glyph, Touch } from '@/shared/components';
+import { arrange, size, space, tone } from '@/shared/theme';
+
+const ICONS = { Home: 'home', Coach: 'coach', Matches: 'calendar', Report: 'chart', Articles: 'book' };
+
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ name, params }, index) => {
+        const isSelected = index === state.index;
+        return (
+          <Touch
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            style={styles.tab}
+            onPress={() => navigation.navigate(name, params)}
+          >
+            <Glyph name={ICONS[name]} color={isSelected ? 'held' : 'quiet'} size={22} />
+            <AppText
+              look="label"
+              color={isSelected ? 'text' : 'quiet'}
+              maxFontSizeMultiplier={1}
+              style={styles.label}
+            >
+              {t(`terms.tabs.${name}`)}
+            </AppText>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    backgroundColor: tone.card,
+    borderTopWidth: 1,
+    borderColor: tone.border,
+  },
+  tab: { ...arrange.centred, flex: 1, maxWidth: size.column / 5, height: size.tabBar, gap: space.xs },
+  label: { fontSize: 10, letterSpacing: 0.6 },
+});

@@ -1,0 +1,2 @@
+export { ArticleScreen } from './screens/ArticleScreen';
+export { ArticlesTab } from './screens/ArticlesTab';

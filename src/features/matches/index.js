@@ -1,0 +1,3 @@
+export { useMatchReminders } from './hooks/useMatchReminders';
+export { MatchPlanScreen } from './screens/MatchPlanScreen';
+export { MatchesTab } from './screens/MatchesTab';

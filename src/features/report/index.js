@@ -1,0 +1,2 @@
+export { SundayReportRow } from './components/SundayReportRow';
+export { ReportTab } from './screens/ReportTab';

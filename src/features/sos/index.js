@@ -1,0 +1,3 @@
+export { BreathingScreen } from './screens/BreathingScreen';
+export { CrisisScreen } from './screens/CrisisScreen';
+export { SosScreen } from './screens/SosScreen';

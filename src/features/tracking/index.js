@@ -1,0 +1,10 @@
+export { DailyReminderCard } from './components/DailyReminderCard';
+export { SavingsGoalRow } from './components/SavingsCard';
+export { useDailyReminder } from './hooks/useDailyReminder';
+export { AfterLapseScreen } from './screens/AfterLapseScreen';
+export { CatchUpScreen } from './screens/CatchUpScreen';
+export { HistoryScreen } from './screens/HistoryScreen';
+export { HomeScreen } from './screens/HomeScreen';
+export { CheckInSheet } from './sheets/CheckInSheet';
+export { SavingsGoalSheet } from './sheets/SavingsGoalSheet';
+export { UrgeSheet } from './sheets/UrgeSheet';

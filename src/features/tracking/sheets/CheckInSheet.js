@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { daysForBet } from '#rules/checkIn.js';
+import { LIMITS } from '#rules/vocabulary.js';
+import { ChoiceGroup, SaveButtons, SheetFrame } from '@/shared/components';
+import { useClock, useValidation } from '@/shared/hooks';
+import { showDay, textError } from '@/shared/utils';
+import { useDraft, useProfile, useRecord, useSession } from '@/storage';
+import { BetFields } from '../components/BetFields';
+import { MoodChoice } from '../components/MoodChoice';
+import { NoteField } from '../components/NoteField';
+import { useDayFields } from '../hooks/useDayFields';
+import { deleteDayLog, saveDayLog } from '../services/entries';
+
+/** `didBet` opens on a bet; `isNow` says that the user did not pick `day`, so a night-time bet may ask for it. */
+export function CheckInSheet({ day, didBet, isNow }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { quitStart } = useProfile();
+  const [betDays] = useState(() =>
+    isNow ? daysForBet({ quitStart, moment: useClock.getState().now }) : [day],
+  );
+  const [edits, edit, discard] = useDraft(`checkIn/${day}`, didBet && { held: false });
+  const openedLog = useRecord('dayLog', day);
+  const held = edits.held ?? openedLog?.held ?? true;
+  const fields = useDayFields({ days: held ? [day] : betDays, edits });
+  const note = edits.note ?? fields.log?.note ?? '';
+
+  const { errors, validate } = useValidation(() => {
+    const { dayLog, amountError } = fields.read({ held, note });
+    return { value: dayLog, errors: { amount: amountError, note: textError(note, LIMITS.note) } };
+  });
+
+  async function save() {
+    const dayLog = validate();
+    if (dayLog && (await saveDayLog(session, dayLog))) discard();
+  }
+  const remove = async () => (await deleteDayLog(session, fields.day)) && discard();
+
+  return (
+    <SheetFrame
+      label={showDay(fields.day, 'long')}
+      title={t('tracking.checkIn.title')}
+      footer={<SaveButtons errors={errors} onSave={save} onDelete={fields.log && remove} />}
+    >
+      <ChoiceGroup
+        label={t('tracking.checkIn.question')}
+        shape="wide"
+        options={[
+          { value: true, label: t('tracking.checkIn.held') },
+          { value: false, label: t('terms.outcome.bet') },
+        ]}
+        value={held}
+        onChange={(value) => edit({ held: value })}
+      />
+      {!held && <BetFields fields={fields} error={errors.amount} edit={edit} />}
+      <MoodChoice
+        value={fields.mood}
+        hint={t(`terms.mood.${fields.mood}`)}
+        onChange={(mood) => edit({ mood })}
+      />
+      <NoteField value={note} error={errors.note} edit={edit} />
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,2 @@
+export { WeekPlanRow } from './components/WeekPlanRow';
+export { WeekPlanScreen } from './screens/WeekPlanScreen';

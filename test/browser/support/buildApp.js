@@ -1,0 +1,1 @@
+export { exportDevWeb as default } from '../../../scripts/expo.js';

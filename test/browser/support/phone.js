@@ -1,0 +1,68 @@
+import { LIMITS } from '#rules/vocabulary.js';
+
+const isApiCall = ({ pathname }) => pathname !== '/' && !/^\/(_expo|assets|favicon)/.test(pathname);
+
+/** The app in one browser page, handled as a user would: by what is on screen. */
+export function phoneOn(page, server) {
+  // Tabs that are not in front stay in the page, hidden from the accessibility tree.
+  const inFront = page.locator(':not([aria-hidden="true"] *)');
+  const role = (name, label) => page.getByRole(name, { name: label, exact: true });
+
+  return {
+    page,
+    role,
+    text: (text) => page.getByText(text).and(inFront).filter({ visible: true }),
+    tap: (label) => role('button', label).click(),
+    choose: (label) => role('radio', label).click(),
+    openTab: (label) => role('tab', label).click(),
+    field: (label) => page.getByLabel(label, { exact: true }).and(inFront).filter({ visible: true }),
+
+    /** Launches the app, signed in as `user` if given, with the clock running from `at`. */
+    async launch(user, { at } = {}) {
+      if (at) await page.clock.install({ time: new Date(at) });
+      if (user) {
+        await page.goto(`${server.url}/health`);
+        await page.evaluate(
+          ({ token, ...login }) => {
+            localStorage.setItem('tiensbon.token', token);
+            localStorage.setItem('device/login', JSON.stringify(login));
+          },
+          { token: user.token, userId: user.userId, email: user.email },
+        );
+      }
+      await page.goto(server.url);
+    },
+
+    /** Unlike going offline, this lets the page load again, as an installed app would. */
+    cutApi: () => page.route(isApiCall, (route) => route.abort()),
+    restoreApi: () => page.unroute(isApiCall),
+
+    reminders: () => page.evaluate(() => globalThis.tiensBonDev.reminders.scheduled),
+    steer: (standIn, settings) =>
+      page.evaluate(
+        ([name, values]) => void Object.assign(globalThis.tiensBonDev[name], values),
+        [standIn, settings],
+      ),
+  };
+}
+
+/** An account on the server, made through its API. */
+export async function createUser(server, { changes = [], pro, consent } = {}) {
+  const user = await server.signUp();
+  let cursor = null;
+  for (let start = 0; start < changes.length; start += LIMITS.changesPerSync) {
+    const { body } = await user.request('POST', '/sync', {
+      cursor,
+      changes: changes.slice(start, start + LIMITS.changesPerSync),
+    });
+    if (body.rejected?.length !== 0)
+      throw new Error(`Test data refused: ${JSON.stringify(body.rejected ?? body)}`);
+    cursor = body.cursor;
+  }
+  if (pro) await user.request('POST', '/dev/store', { event: 'renew' });
+  if (consent) {
+    const { consentVersion } = (await user.request('GET', '/coach/status')).body;
+    await user.request('PUT', '/consent', { aiConsent: true, consentVersion });
+  }
+  return user;
+}
