@@ -27,10 +27,11 @@ const FEATURES = [
 export function createApp(services, { webRoot, moreRoutes = [] }) {
   const app = express();
   app.set('trust proxy', services.settings.TRUST_PROXY);
-  app.use(securityHeaders, noStore, compression());
+  app.disable('etag'); // Answers are not stored, and the web build's files have their own.
+  app.use(securityHeaders, noStore);
 
-  // Sync comes before the shared body parser, since it takes larger bodies.
-  app.use(syncRoutes(services), jsonBody());
+  // Sync is the busiest route and takes the largest bodies, so it parses and compresses for itself.
+  app.use(syncRoutes(services), compression(), jsonBody());
   for (const routes of [...FEATURES, ...moreRoutes]) app.use(routes(services));
   app.get('/health', async (req, res) => {
     await services.db.query('SELECT 1');

@@ -4,4 +4,5 @@ export async function runUntilSignalled({ url, stop }) {
   console.log(`Tiens Bon is listening on ${url}`);
   await signalled;
   await stop();
+  process.exit(0); // A Store adapter may hold timers or sockets of its own.
 }

@@ -14,3 +14,7 @@ export const createMailer = ({ SMTP_URL, MAIL_FROM }) =>
     },
     { from: MAIL_FROM },
   );
+
+/** Whether the mail server says that the mailbox or its domain does not exist (status 5.1.1 to 5.1.3). */
+export const isUnknownRecipient = ({ command, response }) =>
+  command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[123]\b/.test(response);

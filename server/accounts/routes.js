@@ -4,6 +4,7 @@ import { codeField, emailField, newPasswordField, passwordField } from '#rules/c
 import { ApiError } from '../http/errors.js';
 import { parseInput } from '../http/input.js';
 import { languageOf } from '../http/language.js';
+import { isUnknownRecipient } from '../mailer.js';
 import { codeMail } from './codeMail.js';
 import { isCodeLive, issueCode } from './codes.js';
 import { setPassword, signIn, wrongCode } from './passwords.js';
@@ -38,6 +39,9 @@ export function accountRoutes({ db, log, mailer, now, requireSession, limit }) {
     try {
       await mailer.sendMail({ to: email, ...codeMail(languageOf(req), code) });
     } catch (err) {
+      if (isUnknownRecipient(err)) {
+        throw new ApiError(400, 'invalid_input', { fields: { email: 'invalid_email' } });
+      }
       log.error({ err }, 'mail not sent');
       await mails.refund(email);
       throw new ApiError(503, 'mail_unavailable');

@@ -14,8 +14,10 @@ const toSentRow = ({ kind, id, updatedAt, updatedMs, data }, place) => ({
 
 /** Stores each change that is newer than the server's copy, and returns the others as `refused`. */
 export async function pushChanges(db, tokenHash, cursor, changes) {
+  const { name, text } = pushStatement(changes);
   const { rows } = await db.query({
-    ...pushStatement(changes),
+    name,
+    text,
     values: [tokenHash, JSON.stringify(changes.map(toSentRow)), cursor.checkpoint],
   });
   const [account] = rows;

@@ -1,7 +1,7 @@
 import { RECORDS_PER_ACCOUNT, SYNC_WINDOW_SECONDS, SYNCS_PER_WINDOW } from './limits.js';
 import { RECORD_TABLES } from './tables.js';
 
-function writesOf(kind) {
+function writeOf(kind) {
   const { table, key, keyType, columns } = RECORD_TABLES[kind];
   const keys = key ? [key] : [];
   const values = columns.filter((column) => column !== key);
@@ -13,7 +13,13 @@ function writesOf(kind) {
       WHERE taken.kind = '${kind}' AND taken.content IS NOT NULL
       ON CONFLICT (${['user_id', ...keys]})
       DO UPDATE SET ${values.map((column) => `${column} = excluded.${column}`)}
-    ),
+    )`;
+}
+
+// The CASE keeps another kind's id from ever being cast to this key's type.
+function erasureOf(kind) {
+  const { table, key, keyType } = RECORD_TABLES[kind];
+  return `
     erase_${table} AS (
       DELETE FROM ${table} stored USING taken
       WHERE taken.kind = '${kind}' AND taken.content IS NULL AND stored.user_id = taken.user_id
@@ -24,7 +30,7 @@ function writesOf(kind) {
 // One statement, so one round trip and one commit. Its first part finds the session, takes the user's
 // row lock, counts the call and reserves a revision for each change. All else waits for that part,
 // so an account's revisions become visible in order.
-const statementFor = (kinds) => `
+const statementFor = (tableChanges) => `
   WITH account AS (
     UPDATE users SET
       sync_revision = sync_revision + jsonb_array_length($2),
@@ -58,10 +64,10 @@ const statementFor = (kinds) => `
     RETURNING kind, id, revision
   ),
   taken AS (
-    SELECT user_id, kind, id, place, $2 -> place -> 'content' AS content
-    FROM account, newer, CAST(revision - revision_before - 1 AS integer) AS place
+    SELECT *, $2 -> place -> 'content' AS content
+    FROM (SELECT user_id, kind, id, (revision - revision_before - 1)::integer AS place FROM account, newer) placed
   ),
-  ${kinds.map(writesOf)}
+  ${tableChanges}
   SELECT user_id, revision_before, sync_checkpoint, first_use_today,
     (SELECT json_agg(place) FROM taken) AS taken,
     $3::uuid IS NULL OR EXISTS (
@@ -70,15 +76,17 @@ const statementFor = (kinds) => `
   FROM account`;
 
 const KINDS = Object.keys(RECORD_TABLES);
-const prepared = (name, kinds) => ({ name: `push-${name}`, text: statementFor(kinds) });
-const FOR_ONE_KIND = new Map(KINDS.map((kind) => [kind, prepared(kind, [kind])]));
-const FOR_ANY_KINDS = prepared('mixed', KINDS);
+const prepared = (name, tableChanges) => ({ name: `push-${name}`, text: statementFor(tableChanges) });
+const FOR_EDITS_OF = new Map(KINDS.map((kind) => [kind, prepared(kind, [writeOf(kind)])]));
+const FOR_ANYTHING = prepared('anything', [...KINDS.map(writeOf), ...KINDS.map(erasureOf)]);
 
 /**
  * The statement that takes a token's hash, the changes as JSON and the cursor's checkpoint.
- * PostgreSQL opens every table that a statement names, so a call of one kind gets a shorter one.
+ * PostgreSQL opens every table that a statement names, so edits of a single kind get a shorter one.
  */
 export function pushStatement(changes) {
-  const [kind = KINDS[0], anotherKind] = new Set(changes.map((change) => change.kind));
-  return anotherKind ? FOR_ANY_KINDS : FOR_ONE_KIND.get(kind);
+  const kind = changes[0]?.kind ?? KINDS[0];
+  return changes.every((change) => change.data && change.kind === kind)
+    ? FOR_EDITS_OF.get(kind)
+    : FOR_ANYTHING;
 }

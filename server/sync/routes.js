@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { Router } from 'express';
 import { z } from 'zod/v3';
 import { LIMITS } from '#rules/vocabulary.js';
@@ -8,6 +9,7 @@ import { cursorField } from './cursor.js';
 import { exchangeChanges } from './exchange.js';
 
 const SYNC_BODY_BYTES = 5 * 1024 * 1024;
+const compress = compression();
 
 // A change needs a kind and an id to be named in `rejected`. The rest is checked record by record.
 const namedChange = z.object({ kind: z.string(), id: z.string() }).passthrough();
@@ -28,7 +30,9 @@ export function syncRoutes({ db, now, requireSession }) {
     error.status === 400 ? requireSession(req, res, () => next(error)) : next(error);
 
   async function sync(req, res) {
-    res.json(await exchangeChanges(db, tokenHashOf(req), parseInput(syncRequest, req.body), now()));
+    const answer = await exchangeChanges(db, tokenHashOf(req), parseInput(syncRequest, req.body), now());
+    if (answer.changes.length === 0) res.json(answer);
+    else compress(req, res, () => res.json(answer));
   }
 
   return Router().post(
