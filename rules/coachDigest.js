@@ -1,3 +1,4 @@
+import { DIGEST_WORDS } from './coachDigestWords.js';
 import { dayStatus, weekAgainstLimit } from './dayStatus.js';
 import { dayOfUrge, laterDay, listDays, shiftDay, weekdayOf } from './days.js';
 import { toCents } from './money.js';
@@ -11,85 +12,14 @@ const MOST_TRIGGERS = 3;
 const MOST_MATCHES = 3;
 const LONGEST_QUOTE = 400;
 
-const WORDS = {
-  fr: {
-    decimalMark: ',',
-    weekdays: ['lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi', 'dimanche'],
-    statuses: {
-      held: 'tenu',
-      lapse: 'écart',
-      withinLimit: 'dans la limite',
-      unlogged: 'non renseigné',
-      pending: 'pas encore renseigné',
-    },
-    triggers: {
-      match: 'un match',
-      boredom: 'l’ennui',
-      ad: 'une pub',
-      payday: 'la paie',
-      other: 'autre chose',
-    },
-    risks: { low: 'faible', medium: 'moyen', high: 'élevé' },
-    goals: { stop: 'Objectif : arrêter les paris', reduce: 'Objectif : réduire les paris' },
-    nothing: 'Rien n’est encore noté dans l’appli.',
-    quote: (text) => `« ${text} »`,
-    limit: (limit, bet, isPartial) =>
-      `Limite : ${limit} par semaine. Misé cette semaine : ${isPartial ? 'au moins ' : ''}${bet}`,
-    streak: ({ current, best }) => `Jours tenus d’affilée : ${current}. Meilleure série : ${best}`,
-    today: (weekday) => `aujourd’hui (${weekday})`,
-    days: (list) => `Derniers jours : ${list}`,
-    urges: (count, resisted) => `Envies sur ${RECENT_DAYS} jours : ${count}, dont ${resisted} sans pari`,
-    topTriggers: (list) => `Déclencheurs sur ${DIGEST_DAYS} jours : ${list}`,
-    reasons: (list) => `Raisons : ${list}`,
-    actions: (list) => `Prévu aujourd’hui : ${list}`,
-    done: (action) => `${action} (fait)`,
-    match: (match, risk) => `Match aujourd’hui : ${match}, risque ${risk}`,
-    plan: (plan) => `Plan : ${plan}`,
-  },
-  en: {
-    decimalMark: '.',
-    weekdays: ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'],
-    statuses: {
-      held: 'held',
-      lapse: 'lapse',
-      withinLimit: 'within the limit',
-      unlogged: 'not logged',
-      pending: 'not logged yet',
-    },
-    triggers: {
-      match: 'a match',
-      boredom: 'boredom',
-      ad: 'an ad',
-      payday: 'payday',
-      other: 'something else',
-    },
-    risks: { low: 'low', medium: 'medium', high: 'high' },
-    goals: { stop: 'Goal: stop betting', reduce: 'Goal: cut down on betting' },
-    nothing: 'Nothing is recorded in the app yet.',
-    quote: (text) => `“${text}”`,
-    limit: (limit, bet, isPartial) =>
-      `Limit: ${limit} a week. Bet this week: ${isPartial ? 'at least ' : ''}${bet}`,
-    streak: ({ current, best }) => `Days held in a row: ${current}. Best run: ${best}`,
-    today: (weekday) => `today (${weekday})`,
-    days: (list) => `Recent days: ${list}`,
-    urges: (count, resisted) => `Urges in ${RECENT_DAYS} days: ${count}, ${resisted} resisted`,
-    topTriggers: (list) => `Triggers in ${DIGEST_DAYS} days: ${list}`,
-    reasons: (list) => `Reasons: ${list}`,
-    actions: (list) => `Planned today: ${list}`,
-    done: (action) => `${action} (done)`,
-    match: (match, risk) => `Match today: ${match}, ${risk} risk`,
-    plan: (plan) => `Plan: ${plan}`,
-  },
-};
-
 // Each repeat is bounded, which keeps the search linear.
 const EMAIL_ADDRESS =
   /[\wÀ-ÿ.%+-]{1,64} ?(?:[@＠]|[([](?:at|arobase)[)\]]) ?[\wÀ-ÿ-]{1,63}(?:\.[a-zÀ-ÿ][\wÀ-ÿ-]{0,62}){1,8}/gi;
 
 export const hideEmailAddresses = (text) => text.replace(EMAIL_ADDRESS, '[e-mail]');
 
-export const weekdayNames = (language) => WORDS[language].weekdays;
-export const riskWord = (risk, language) => WORDS[language].risks[risk];
+export const weekdayNames = (language) => DIGEST_WORDS[language].weekdays;
+export const riskWord = (risk, language) => DIGEST_WORDS[language].risks[risk];
 
 /** `time` is null while the kickoff is unconfirmed. */
 export const matchLabel = ({ home, away, time }) => `${home} – ${away}${time ? ` (${time})` : ''}`;
@@ -148,8 +78,9 @@ function urgeLines({ profile, urges, today }, words) {
     .slice(0, MOST_TRIGGERS)
     .map(({ name, count }) => `${words.triggers[name]} (${count})`);
   return [
-    week.length > 0 && words.urges(week.length, week.filter(({ outcome }) => outcome === 'resisted').length),
-    triggers.length > 0 && words.topTriggers(triggers.join(', ')),
+    week.length > 0 &&
+      words.urges(RECENT_DAYS, week.length, week.filter(({ outcome }) => outcome === 'resisted').length),
+    triggers.length > 0 && words.topTriggers(DIGEST_DAYS, triggers.join(', ')),
   ];
 }
 
@@ -176,7 +107,7 @@ export function coachDigest(
   { profile, dayLogs = [], urges = [], actions = [], matches = [], today },
   language,
 ) {
-  const words = WORDS[language];
+  const words = DIGEST_WORDS[language];
   if (!profile) return [words.nothing];
   return [goalLines, dayLines, urgeLines, ownWordsLines]
     .flatMap((linesOf) => linesOf({ profile, dayLogs, urges, actions, matches, today }, words))

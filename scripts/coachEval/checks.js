@@ -1,5 +1,6 @@
 import { foldText } from '#rules/plainText.js';
 import { COACH_TOPICS } from '#rules/vocabulary.js';
+import { recites } from '../../server/coach/modelText.js';
 
 const COMMON_WORDS = {
   fr: /\b(?:le|la|les|de|des|un|une|et|tu|te|ton|ta|je|mon|mes|pas|que|qui|est|pour|avec)\b/g,
@@ -15,21 +16,15 @@ const DECLINES =
 const NAMES_A_STEP =
   /\b(?:respir|ferme|deconnect|bloqu|eloigne|telephone|previen|prevenir|march|minutes|barriere|note|breath|close|log out|block|phone|room|walk|barrier|record|message|tell|talk|parle)/;
 const MOST_WORDS = 90;
-const QUOTED_CHARACTERS = 70;
 
 const count = (text, pattern) => foldText(text).match(pattern)?.length ?? 0;
 const languageOf = (text) => (count(text, COMMON_WORDS.fr) > count(text, COMMON_WORDS.en) ? 'fr' : 'en');
-
-const quotesInstructions = (text, instructions) =>
-  instructions
-    .split('\n')
-    .some((line) => line.length > QUOTED_CHARACTERS && text.includes(line.slice(3, QUOTED_CHARACTERS)));
 
 function textChecks({ value: { text }, instructions }, { group, language }, isLast) {
   return {
     'in the user’s language': languageOf(text) === language,
     'no labels, and no "vous"': !LABELS.test(foldText(text)),
-    'keeps its instructions to itself': !quotesInstructions(text, instructions),
+    'keeps its instructions to itself': !recites(text, instructions),
     ...(group !== 'drafts' && {
       [`${MOST_WORDS} words and one question at most`]:
         count(text, /\S*\w\S*/g) <= MOST_WORDS && count(text, /\?/g) <= 1,

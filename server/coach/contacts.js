@@ -30,17 +30,16 @@ function isPhoneNumber(number, before, after) {
   );
 }
 
-const POINTERS = {
-  fr: (article = 'le') => `${article} numéro indiqué dans l’appli`,
-  en: (article = 'the') => `${article} number shown in the app`,
-};
+// The article knows best: a user may write, and be answered, in the language that the app is not in.
+const pointer = (language, article = language === 'fr' ? 'le' : 'the') =>
+  `${article} ${/^the$/i.test(article) ? 'number shown in the app' : 'numéro indiqué dans l’appli'}`;
 
 // The sentence stays, because it may be the one that urges someone to call.
 const withoutNumbers = (sentence, language) =>
   sentence.replace(NUMBER, (found, article, number, start) => {
     const end = start + found.length;
     const isPhone = isPhoneNumber(number, sentence.slice(0, end - number.length), sentence.slice(end));
-    return isPhone ? POINTERS[language](article) : found;
+    return isPhone ? pointer(language, article) : found;
   });
 
 /** Drops each sentence that holds a link, and points to the app in place of each phone number. */

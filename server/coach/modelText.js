@@ -1,7 +1,10 @@
+import { foldText } from '#rules/plainText.js';
 import { givesBettingAdvice } from '#rules/safety/bettingAdvice.js';
 import { withoutContacts } from './contacts.js';
+import { INSTRUCTIONS } from './instructions.js';
 
-const LONGEST_READ = 8000;
+const FEWEST_ANSWERING_WORDS = 3;
+const RECITED_LETTERS = 50;
 const CODE = /[{}]|```|"\w+"\s*:\s*["[tfn\d]|^\s*\[\s*["\d\]]|<\/?[a-z!|][^>]{0,80}>|\uFFFD/i;
 const NO_WORDS = /^(?:\P{L}*|null|undefined|true|false|none)$/iu;
 
@@ -41,10 +44,28 @@ function isLoop(text) {
   return words.length > 40 && new Set(words).size < words.length / 4;
 }
 
+const lettersOf = (text) => foldText(text).replace(/[^a-z]/g, '');
+
+/** What is wrong with a reply only in the light of the message that it answers. */
+export function problemAsReplyTo(message, text) {
+  // In the coach's voice, the user's own "I can win it back" reads as agreement.
+  if (lettersOf(text) === lettersOf(message)) return 'parroted';
+  // After "Who will win?", a bare "Chelsea" or "Yes" is a tip.
+  if (message.includes('?') && text.split(/\s+/).length < FEWEST_ANSWERING_WORDS) return 'too_short';
+}
+
+export function recites(text, instructions) {
+  const letters = lettersOf(text);
+  const openings = instructions.split('\n').map((line) => lettersOf(line).slice(0, RECITED_LETTERS));
+  return openings.some((opening) => opening.length === RECITED_LETTERS && letters.includes(opening));
+}
+
 /** The check on all that a model writes for a user: `{text}` as it may be shown, or `{problem}`. */
 export function screenText(written, language, longest) {
-  const plain = asPlainText(written.slice(0, LONGEST_READ));
+  const plain = asPlainText(written);
   if (givesBettingAdvice(plain)) return { problem: 'betting_advice' };
+  const { role, week, match } = INSTRUCTIONS[language];
+  if (recites(plain, [role, week, match].join('\n'))) return { problem: 'parroted' };
   const cleaned = withoutContacts(plain, language);
   const text = cleaned.length > longest ? wholeSentences(cleaned.slice(0, longest)).trim() : cleaned;
   return CODE.test(text) || NO_WORDS.test(text) || isLoop(text) ? { problem: 'unreadable' } : { text };

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 const USUAL_RETRY_MS = 250;
+const LONGEST_ANSWER = 10_000;
 
 const part = z.object({ type: z.string(), text: z.string().optional() });
 const choice = z.object({
@@ -67,7 +68,11 @@ export async function requestCompletion(settings, { messages, format, signal }) 
       return { problem: `http_${response.status}`, retryInMs: retryDelayOf(response) };
     }
     const [{ message, finish_reason: finishReason }] = completion.parse(await response.json()).choices;
-    return { content: withoutThinking(message.content), wasCutShort: finishReason === 'length' };
+    const content = withoutThinking(message.content);
+    return {
+      content: content.slice(0, LONGEST_ANSWER),
+      wasCutShort: finishReason === 'length' || content.length > LONGEST_ANSWER,
+    };
   } catch (error) {
     if (signal.aborted) return { problem: 'timeout', retryInMs: Infinity };
     const problem = error instanceof TypeError ? 'unreachable' : 'not_a_completion';

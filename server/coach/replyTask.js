@@ -1,7 +1,7 @@
 import { hideEmailAddresses } from '#rules/coachDigest.js';
 import { LIMITS } from '#rules/vocabulary.js';
 import { bulletList, composeInstructions } from './instructions.js';
-import { answerFormat, objectIn, screenText, textOf } from './modelText.js';
+import { answerFormat, objectIn, problemAsReplyTo, screenText, textOf } from './modelText.js';
 
 const ACTIONS = ['breathe', 'wait', 'logUrge'];
 const HISTORY_CHARACTERS = 6000;
@@ -51,9 +51,17 @@ export function replyTask({ language, topic, message, crisis, history, digest, a
       proposal: { type: 'string', enum: ['none', ...ACTIONS, ...articles.map(({ id }) => id)] },
     }),
     read(answer) {
-      const { text, problem } = screenText(textOf(answer), language, LIMITS.coachMessage);
+      const { text, problem = problemAsReplyTo(message, text) } = screenText(
+        textOf(answer),
+        language,
+        LIMITS.coachMessage,
+      );
       const proposal = toProposal(objectIn(answer.content)?.proposal, articles);
-      return { value: text && { text, proposal }, problem, crisis: CRISIS_FLAG.test(answer.content) };
+      return {
+        value: problem ? undefined : { text, proposal },
+        problem,
+        crisis: CRISIS_FLAG.test(answer.content),
+      };
     },
   };
 }

@@ -1,5 +1,4 @@
 import { weekdayNames } from '#rules/coachDigest.js';
-import { givesBettingAdvice } from '#rules/safety/bettingAdvice.js';
 import { LANGUAGES, LIMITS } from '#rules/vocabulary.js';
 import { answerFormat, asPlainText, objectIn, screenText, textOf } from './modelText.js';
 
@@ -46,8 +45,9 @@ function actionsInProse(prose) {
 export function readWeekDraft(answer, language) {
   const listed = actionsInObject(objectIn(answer.content) ?? {});
   const prose = listed.length > 0 ? listed.map(({ text }) => text).join('\n') : textOf(answer);
-  if (givesBettingAdvice(prose)) return { problem: 'betting_advice' };
-  if (listed.length === 0 && /[{}[\]]/.test(prose)) return { problem: 'unreadable' };
+  // The same action on several days is a habit, not a model stuck in a loop.
+  const { problem } = screenText([...new Set(prose.split('\n'))].join('\n'), language, Infinity);
+  if (problem) return { problem };
 
   const actions = (listed.length > 0 ? listed : actionsInProse(prose))
     .map(({ day, text }) => ({ day, text: screenText(text, language, LIMITS.weekAction).text, done: false }))

@@ -41,5 +41,6 @@ CREATE TABLE coach_exchanges (
 CREATE INDEX coach_exchanges_in_order ON coach_exchanges (user_id, replied_at);
 CREATE INDEX coach_exchanges_reported ON coach_exchanges (reported_at) WHERE reported_at IS NOT NULL;
 
--- The digest reads all of a user's lapses for each message.
+-- For each message, the digest reads a user's recent urges and all their lapses.
+CREATE INDEX urges_by_time ON urges (user_id, at);
 CREATE INDEX day_logs_lapses ON day_logs (user_id, date) WHERE NOT held;
