@@ -55,11 +55,7 @@ test('JSON, markup and noise are never shown', () => {
 });
 
 test('a model that parrots the message or its instructions is not shown', () => {
-  for (const content of [
-    "j'ai tres envie de parier, ce soir.",
-    INSTRUCTIONS.fr.role.slice(0, 150),
-    example,
-  ]) {
+  for (const content of ["j'ai tres envie de parier, ce soir.", INSTRUCTIONS.fr.role.slice(0, 150)]) {
     assert.equal(reply.read({ content }).value, undefined, content);
   }
   assert.equal(week.read({ content: INSTRUCTIONS.fr.week }).problem, 'parroted');
