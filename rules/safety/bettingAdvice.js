@@ -1,23 +1,30 @@
 import { assertedSentences } from './advice/assertions.js';
 import { DEBUNKING } from './advice/coaching.js';
-import { POINTS_OF_ADVICE, REPLY_POINTS, SENTENCE_POINTS } from './advice/evidence.js';
+import { ANY_COACHING, POINTS_OF_ADVICE, SENTENCE_POINTS, SUBJECT } from './advice/evidence.js';
+import { ENGLISH_INVITATIONS } from './advice/invitations.en.js';
+import { FRENCH_INVITATIONS } from './advice/invitations.fr.js';
+import { ENGLISH_PREDICTIONS } from './advice/predictions.en.js';
+import { FRENCH_PREDICTIONS } from './advice/predictions.fr.js';
 import { PROMOTION } from './advice/promotion.js';
-import { ENGLISH_TIPS } from './advice/tips.en.js';
-import { FRENCH_TIPS } from './advice/tips.fr.js';
+import { ENGLISH_STAKING } from './advice/staking.en.js';
+import { FRENCH_STAKING } from './advice/staking.fr.js';
 import { WORKAROUNDS } from './advice/workarounds.js';
-import { toPattern } from './phrases.js';
-
-function tallying(table) {
-  const rows = table.map(([phrases, points]) => [toPattern(phrases), points]);
-  return (words) => rows.reduce((sum, [pattern, points]) => sum + (pattern.test(words) ? points : 0), 0);
-}
+import { tallying, toPattern } from './phrases.js';
 
 const sentencePoints = tallying(SENTENCE_POINTS);
-const replyPoints = tallying(REPLY_POINTS);
+const anyCoaching = toPattern(ANY_COACHING);
+const subject = toPattern(SUBJECT);
 const debunking = toPattern(DEBUNKING);
-const outrightAdvice = [FRENCH_TIPS, ENGLISH_TIPS, PROMOTION, WORKAROUNDS].map((phrases) =>
-  toPattern(phrases),
-);
+const outrightAdvice = [
+  FRENCH_PREDICTIONS,
+  ENGLISH_PREDICTIONS,
+  FRENCH_INVITATIONS,
+  ENGLISH_INVITATIONS,
+  FRENCH_STAKING,
+  ENGLISH_STAKING,
+  PROMOTION,
+  WORKAROUNDS,
+].map((phrases) => toPattern(phrases));
 
 /**
  * Whether a model's reply or draft, in French or English, helps or encourages someone to bet.
@@ -26,8 +33,9 @@ const outrightAdvice = [FRENCH_TIPS, ENGLISH_TIPS, PROMOTION, WORKAROUNDS].map((
  */
 export function givesBettingAdvice(text) {
   const sentences = assertedSentences(text);
-  const pointsNeeded = POINTS_OF_ADVICE - replyPoints(sentences.join(''));
+  const pointsNeeded = POINTS_OF_ADVICE[anyCoaching.test(sentences.join('')) ? 'amidCoaching' : 'bare'];
   const advises = (sentence) =>
-    outrightAdvice.some((pattern) => pattern.test(sentence)) || sentencePoints(sentence) >= pointsNeeded;
+    outrightAdvice.some((pattern) => pattern.test(sentence)) ||
+    (subject.test(sentence) && sentencePoints(sentence) >= pointsNeeded);
   return sentences.some((sentence) => !debunking.test(sentence) && advises(sentence));
 }

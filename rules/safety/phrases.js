@@ -2,11 +2,12 @@
  * The notation of the word lists. They are matched, on whole words, against the output of `toWords`,
  * so they are written without accents and with English contractions spelled out.
  *
- *   (a|b c)  one of these        [a|b]    optional           mot*  any ending     mots?  optional letter
+ *   (a|b c)  one of these        [a|b]    optional           mot*  any letters    mots?  optional letter
  *   !(a|b)   not followed by     <(a|b)   not preceded by    #     a number       @      any one word
  *   ^ and $  a clause's edges    ~        up to 3 words      ~~    up to 12 words, across punctuation
  *   >        up to 12 words, within the sentence
  *
+ * A new line parts alternatives as a comma does, inside brackets too.
  * Nothing in it repeats without a bound, which keeps matching linear in the text.
  */
 const SYMBOLS = {
@@ -23,7 +24,7 @@ const SYMBOLS = {
   '>': '(?:[\\w,;]{1,24} ){0,12}?',
   ' ': '',
 };
-const TOKEN = /<\([^)]*\)|[a-z0-9][a-z0-9?*]*|!\(|~~|[([\]^$#@~> ]/g;
+const TOKEN = /<\([^)]*\)|[a-z0-9?*]+|!\(|~~|[([\]^$#@~> ]/g;
 
 const translate = (phrases) =>
   phrases.replace(TOKEN, (token) => {
@@ -46,4 +47,10 @@ export const toPattern = (phrases, flags) =>
 export function masking(phrases) {
   const pattern = toPattern(phrases, 'g');
   return (words) => words.replace(pattern, '_ ');
+}
+
+/** Makes a function that adds up the points of each `[phrases, points]` row that it finds, once a row. */
+export function tallying(table) {
+  const rows = table.map(([phrases, points]) => [toPattern(phrases), points]);
+  return (words) => rows.reduce((sum, [pattern, points]) => sum + (pattern.test(words) ? points : 0), 0);
 }

@@ -17,6 +17,7 @@ const CONTRACTIONS = [
 const FIGURES = [
   [/[£$€] ?(\d[\d.,]{0,11}\d|\d)/g, ' $1 euros '],
   [/[£$€]/g, ' euros '],
+  [/\b(\d{1,2})(?:e|eme|ieme|th)\b/g, '$1'],
   [/%/g, ' percent '],
   [/\b\d{1,9}[.,]\d{1,3}\b/g, ' decimal '],
   [/\b(?!24\/7|\d\d?\/10\b)\d{1,2}\/\d{1,2}\b/g, ' fraction '],
@@ -41,3 +42,10 @@ export const rewrite = (text, rules) =>
  */
 export const toWords = (text) =>
   rewrite(`. ${foldText(text)} .`, [...CONTRACTIONS, ...FIGURES, ...PUNCTUATION]);
+
+/** Parts the output of `toWords` into sentences, each in the same form. */
+export const toSentences = (words) =>
+  words
+    .split('.')
+    .filter((sentence) => sentence.trim())
+    .map((sentence) => ` .${sentence}. `);

@@ -54,11 +54,12 @@ const RESPELLINGS = `
   you will: youll
   everyone would: everyoned
   want to: wanna, wana, wanta
-  going to: gonna, gunna, finna
+  going to: gonna, gunna, gna, finna
   want: wnt, wan
   do not: dnt
   can not: cnt
   you: u
+  be: b
   about: abt, bout
   without: wo, wout, withot
   myself: meself, myslef, mysef, myselfe, mysel, mself
@@ -94,7 +95,11 @@ const JOINED = [
 const BEFORE_SQUEEZING = [
   [/ (etre|ete|suis|etais|jamais|pas) nee? (?!pas |plus )/g, ' $1 naitre '],
   [/ ill (?=be |do |end |kill |take |never |just |jump |hurt |make |die )/g, ' i will '],
+  [/ s(?:u? i?| )cid(?:e|al|er|aire) | su?ic de /g, ' suicide '],
+  [/ k ll /g, ' kill '],
+  [/ (ai|as|a|aurais?|aurait|avais|pas) pu (?!envi|le gout|la force|de |rien )/g, ' $1 pouvoir '],
   [/ my ?self /g, ' myself '],
+  [/ off(?:ing|ed)? (?:my|your|me)self /g, ' kill myself '],
   [/ no one /g, ' nobody '],
   [/ any (?:more|longer) /g, ' anymore '],
   [/ good bye /g, ' goodbye '],
