@@ -12,14 +12,23 @@ const toSentRow = ({ kind, id, updatedAt, updatedMs, data }, place) => ({
   content: data && RECORD_TABLES[kind].toRow(data),
 });
 
+// Unlike an upsert, a DELETE misses a row that was added while its statement waited for the lock.
+const lockThenQuery = (db, tokenHash, statement) =>
+  db.transaction(async (client) => {
+    await client.query(
+      'SELECT FROM users JOIN sessions ON user_id = id WHERE token_hash = $1 FOR NO KEY UPDATE OF users',
+      [tokenHash],
+    );
+    return client.query(statement);
+  });
+
 /** Stores each change that is newer than the server's copy, and returns the others as `refused`. */
 export async function pushChanges(db, tokenHash, cursor, changes) {
   const { name, text } = pushStatement(changes);
-  const { rows } = await db.query({
-    name,
-    text,
-    values: [tokenHash, JSON.stringify(changes.map(toSentRow)), cursor.checkpoint],
-  });
+  const push = { name, text, values: [tokenHash, JSON.stringify(changes.map(toSentRow)), cursor.checkpoint] };
+  const { rows } = await (changes.every(({ data }) => data)
+    ? db.query(push)
+    : lockThenQuery(db, tokenHash, push));
   const [account] = rows;
   if (!account) throw await whyRefused(db, tokenHash);
   if (account.first_use_today) await markSessionUsed(db, tokenHash);

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { pruneExpiredRows } from '../../server/db/prune.js';
-import { changeOf, syncingDevice } from '../support/changes.js';
 import { createRequest } from '../support/client.js';
 import { startTestServer } from '../support/server.js';
 
@@ -159,25 +157,4 @@ test('passwords, codes and tokens are stored hashed', async () => {
     Object.values(rows[0]).filter((value) => value === token || value === code),
     [],
   );
-});
-
-test('pruning drops what has expired and keeps what is in use', async () => {
-  const { email, password, request, token, userId } = await server.signUp();
-  const forgotten = (await signIn(email, password)).body.token;
-  const sync = syncingDevice(request);
-  const { cursor: oldCursor } = await sync([changeOf('urge')]);
-  await sync([changeOf('urge')]);
-  await server.db.query("UPDATE sessions SET used_on = '2020-01-01' WHERE user_id = $1", [userId]);
-  await server.db.query("UPDATE sync_checkpoints SET made_on = '2020-01-01' WHERE user_id = $1", [userId]);
-  await sync();
-  await askCode(email);
-  time += 25 * 60 * MINUTE;
-  await askCode(email);
-
-  await pruneExpiredRows(server.services);
-  assert.equal((await server.db.query('SELECT FROM email_codes')).rowCount, 1);
-  assert.equal((await server.db.query('SELECT FROM rate_limits')).rowCount, 0);
-  assert.deepEqual([await sessionStatus(token), await sessionStatus(forgotten)], [200, 401]);
-  assert.equal((await sync()).reset, undefined);
-  assert.equal((await request('POST', '/sync', { cursor: oldCursor, changes: [] })).body.reset, true);
 });

@@ -6,7 +6,7 @@ import { createLog } from '../../server/log.js';
 import { changeOf, pullAll, syncingDevice } from '../support/changes.js';
 import { createRequest } from '../support/client.js';
 import { needsPostgres } from '../support/database.js';
-import { eventually } from '../support/eventually.js';
+import { eventually, untilBlocked } from '../support/eventually.js';
 import { createFullAccount, tablesNaming } from '../support/fullAccount.js';
 import { prepareRelease } from '../support/release.js';
 import { startTestServer } from '../support/server.js';
@@ -130,9 +130,7 @@ test(
     await db.transaction(async (client) => {
       await client.query('SELECT FROM week_plans FOR UPDATE');
       const cutOff = assert.rejects(user.request('DELETE', '/account'));
-      const waiting =
-        "SELECT FROM pg_stat_activity WHERE wait_event_type = 'Lock' AND datname = current_database()";
-      await eventually(async () => (await db.query(waiting)).rowCount > 0);
+      await untilBlocked(db, 1);
       await doomed.stop('SIGKILL');
       await cutOff;
     });

@@ -1,25 +1,23 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import fc from 'fast-check';
 import { RECORD_SCHEMAS } from '#rules/records.js';
 import { RECORDS_PER_PAGE } from '../../server/sync/limits.js';
 import { readRecords } from '../../server/sync/records.js';
 import {
   changeOf,
+  LATER,
   manyUrges,
   oneOfEachKind,
   pullAll,
   SAMPLE_RECORDS,
   STAMP,
   syncingDevice,
+  tombstoneOf,
 } from '../support/changes.js';
 import { startTestServer } from '../support/server.js';
 
 const server = await startTestServer();
 after(server.stop);
-
-const LATER = '2026-06-10T18:00:00.001Z';
-const tombstoneOf = ({ kind, id }, updatedAt = LATER) => ({ kind, id, updatedAt, deleted: true });
 
 async function twoDevices() {
   const user = await server.signUp();
@@ -137,55 +135,4 @@ test('accounts share nothing, even with the same ids or another’s cursor', asy
   await sam.phone(changes.map((change) => ({ ...change, data: { ...change.data, userId: lea.userId } })));
   await sam.phone(changes.map((change) => tombstoneOf(change)));
   assert.deepEqual(await pullAll(lea.request), changes);
-});
-
-test('a device that reads while others write misses nothing', async () => {
-  const { request, tablet } = await twoDevices();
-  const urges = manyUrges(120);
-  const waiting = [...urges];
-  const seen = new Set();
-  const read = async () => (await tablet()).changes.forEach(({ id }) => seen.add(id));
-
-  const writers = Array.from({ length: 6 }, async () => {
-    const sync = syncingDevice(request);
-    while (waiting.length > 0) await sync([waiting.pop()]);
-  });
-  while (waiting.length > 0) await read();
-  await Promise.all(writers);
-  await read();
-  assert.equal(seen.size, urges.length);
-});
-
-test('whatever the order of syncs, every device ends with the first write of the greatest stamp', async () => {
-  const edit = fc.record({
-    device: fc.nat(2),
-    day: fc.integer({ min: 1, max: 3 }),
-    ms: fc.nat(6),
-    deleted: fc.boolean(),
-  });
-  const converges = async (edits) => {
-    const { request } = await server.signUp();
-    const devices = [0, 1, 2].map(() => ({ sync: syncingDevice(request), held: new Map() }));
-    const syncAndKeep = async ({ sync, held }, sent) => {
-      const { changes } = await sync(sent);
-      for (const change of [...sent, ...changes]) held.set(change.id, change);
-    };
-
-    const expected = new Map();
-    for (const [turn, { device, day, ms, deleted }] of edits.entries()) {
-      const log = changeOf(
-        'dayLog',
-        { date: `2026-06-0${day}`, note: `${turn}` },
-        new Date(ms).toISOString(),
-      );
-      const change = deleted ? tombstoneOf(log, log.updatedAt) : log;
-      if (change.updatedAt > (expected.get(change.id)?.updatedAt ?? '')) expected.set(change.id, change);
-      await syncAndKeep(devices[device], [change]);
-    }
-    for (const device of devices) {
-      await syncAndKeep(device, []);
-      assert.deepEqual(device.held, expected);
-    }
-  };
-  await fc.assert(fc.asyncProperty(fc.array(edit, { minLength: 8 }), converges), { seed: 7, numRuns: 12 });
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { NATURAL_IDS } from '#rules/vocabulary.js';
 
 export const STAMP = '2026-06-10T18:00:00.000Z';
+export const LATER = '2026-06-10T18:00:00.001Z';
 
 /** One record of each kind, with every field filled. */
 export const SAMPLE_RECORDS = {
@@ -38,6 +39,7 @@ export function changeOf(kind, fields, updatedAt = STAMP) {
   return { kind, id: NATURAL_IDS[kind]?.(data) ?? randomUUID(), updatedAt, data };
 }
 
+export const tombstoneOf = ({ kind, id }, updatedAt = LATER) => ({ kind, id, updatedAt, deleted: true });
 export const oneOfEachKind = () => Object.keys(SAMPLE_RECORDS).map((kind) => changeOf(kind));
 export const manyUrges = (count) => Array.from({ length: count }, () => changeOf('urge', { note: '' }));
 

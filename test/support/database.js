@@ -10,7 +10,7 @@ import { MIGRATIONS_FOLDER } from '../../server/db/migrate.js';
 import { sha256 } from '../../server/hash.js';
 import { createLog } from '../../server/log.js';
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 const CACHE = fileURLToPath(new URL('../../node_modules/.cache/tiensbon', import.meta.url));
 
 /** Options for a test that only a real PostgreSQL can run. */

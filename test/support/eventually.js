@@ -8,3 +8,10 @@ export async function eventually(holds) {
     await sleep(20);
   }
 }
+
+const BLOCKED =
+  "SELECT FROM pg_stat_activity WHERE wait_event_type = 'Lock' AND datname = current_database()";
+
+/** Waits until that many statements are waiting for a lock. */
+export const untilBlocked = (db, count) =>
+  eventually(async () => (await db.query(BLOCKED)).rowCount >= count);
