@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { corner, size, space, tone, typeface } from './tokens';
 
 const face = (fontSize, lineHeight, fontWeight, extras) => ({
@@ -22,6 +23,7 @@ export const typeScale = {
   body: face(16, 23, '400'),
   strong: face(16, 22, '600'),
   choice: face(15, 20, '600'),
+  small: face(14, 20, '400'),
   note: face(14, 20, '400', { color: tone.quiet }),
   caption: face(13, 18, '400', { color: tone.quiet }),
   label: face(11, 16, '700', { color: tone.quiet, letterSpacing: 1, textTransform: 'uppercase' }),
@@ -43,6 +45,8 @@ export const panel = {
 };
 
 export const arrange = {
+  // A phone's multiline field grows with its text unasked.
+  growing: Platform.select({ web: { fieldSizing: 'content' } }),
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   spread: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ export const tone = {
   card: '#141A23',
   raised: '#1C2430',
   border: '#2A3442',
+  edge: '#3D4A5C',
   outline: '#6B7889',
   text: '#F2F5F8',
   quiet: '#A9B4C2',

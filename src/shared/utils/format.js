@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { shiftDay } from '#rules/days.js';
+import { monthStartOf, shiftDay } from '#rules/days.js';
 import { fromCents } from '#rules/money.js';
 import { i18n } from '../copy';
 
@@ -68,7 +68,10 @@ export const showDuration = (seconds) =>
     ? i18n.t('terms.seconds', { count: seconds })
     : i18n.t('terms.minutes', { count: Math.floor(seconds / 60) });
 
-export const showWeek = (weekStart) =>
-  `${showDay(weekStart, 'short')} – ${showDay(shiftDay(weekStart, 6), 'shortWithYear')}`;
+export function showWeek(weekStart) {
+  const weekEnd = shiftDay(weekStart, 6);
+  const start = monthStartOf(weekEnd) <= weekStart ? dayjs(weekStart).date() : showDay(weekStart, 'short');
+  return `${start} – ${showDay(weekEnd, 'shortWithYear')}`;
+}
 
 export const showTakeaway = ({ key, count, total }) => i18n.t(`takeaways.${key}`, { count, total });

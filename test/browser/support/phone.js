@@ -1,5 +1,3 @@
-import { LIMITS } from '#rules/vocabulary.js';
-
 const isApiCall = ({ pathname }) => pathname !== '/' && !/^\/(_expo|assets|favicon)/.test(pathname);
 
 /** The app in one browser page, handled as a user would: by what is on screen. */
@@ -44,25 +42,4 @@ export function phoneOn(page, server) {
         [standIn, settings],
       ),
   };
-}
-
-/** An account on the server, made through its API. */
-export async function createUser(server, { changes = [], pro, consent } = {}) {
-  const user = await server.signUp();
-  let cursor = null;
-  for (let start = 0; start < changes.length; start += LIMITS.changesPerSync) {
-    const { body } = await user.request('POST', '/sync', {
-      cursor,
-      changes: changes.slice(start, start + LIMITS.changesPerSync),
-    });
-    if (body.rejected?.length !== 0)
-      throw new Error(`Test data refused: ${JSON.stringify(body.rejected ?? body)}`);
-    cursor = body.cursor;
-  }
-  if (pro) await user.request('POST', '/dev/store', { event: 'renew' });
-  if (consent) {
-    const { consentVersion } = (await user.request('GET', '/coach/status')).body;
-    await user.request('PUT', '/consent', { aiConsent: true, consentVersion });
-  }
-  return user;
 }

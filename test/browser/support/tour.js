@@ -2,7 +2,7 @@ import { dayOf, localMoment, shiftDay } from '#rules/days.js';
 import { seedSampleFixtures } from '../../../dev/sampleFixtures.js';
 import { sampleHistory } from '../../../dev/sampleHistory.js';
 import { translatorFor } from '../../support/copy.js';
-import { createUser } from './phone.js';
+import { createUser } from '../../support/user.js';
 
 // Walks through every screen, sheet and dialog, and calls `stop(name)` at each.
 

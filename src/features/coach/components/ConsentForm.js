@@ -51,14 +51,18 @@ export function ConsentForm({ onAccept, onDecline }) {
         <>
           <Card label={t('coach.consent.sentTo', { provider: status.data.provider })}>
             {[t('coach.consent.messages'), ...digest.data.lines].map((line) => (
-              <IconLine key={line} icon="shared" color="info">
+              <IconLine key={line} icon="shared" color="info" look="small">
                 {line}
               </IconLine>
             ))}
           </Card>
           <Card label={t('coach.consent.neverSent')}>
-            <IconLine icon="lock">{t('coach.consent.identity')}</IconLine>
-            <IconLine icon="lock">{t('coach.consent.notes')}</IconLine>
+            <IconLine icon="lock" look="small">
+              {t('coach.consent.identity')}
+            </IconLine>
+            <IconLine icon="lock" look="small">
+              {t('coach.consent.notes')}
+            </IconLine>
           </Card>
           <AppText color="quiet">{t('coach.consent.withdraw')}</AppText>
           <Spacer />

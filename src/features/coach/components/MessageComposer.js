@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { ErrorText, RoundButton } from '@/shared/components';
 import { arrange, corner, panel, size, space, tone } from '@/shared/theme';
 
@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
     maxHeight: 140,
     paddingVertical: 10,
     borderRadius: corner.card + 2,
-    // A phone's field grows with its text unasked.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    ...arrange.growing,
   },
 });

@@ -27,9 +27,7 @@ export function UrgesByTriggerCard({ urges: { byTrigger } }) {
       {byTrigger.map(({ name, count, resisted }) => (
         <View key={name} accessible style={styles.trigger}>
           <View style={styles.texts}>
-            <AppText look="note" color="text">
-              {t(`terms.trigger.${name}`)}
-            </AppText>
+            <AppText look="small">{t(`terms.trigger.${name}`)}</AppText>
             <AppText look="note">{t('terms.outOf', { count: resisted, total: count })}</AppText>
           </View>
           <MeterBar

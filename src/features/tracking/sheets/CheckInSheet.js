@@ -8,7 +8,7 @@ import { showDay, textError } from '@/shared/utils';
 import { useDraft, useProfile, useRecord, useSession } from '@/storage';
 import { BetFields } from '../components/BetFields';
 import { MoodChoice } from '../components/MoodChoice';
-import { NoteField } from '../components/NoteField';
+import { NoteCrisisLine, NoteField } from '../components/NoteField';
 import { useDayFields } from '../hooks/useDayFields';
 import { deleteDayLog, saveDayLog } from '../services/entries';
 
@@ -41,7 +41,12 @@ export function CheckInSheet({ day, didBet, isNow }) {
     <SheetFrame
       label={showDay(fields.day, 'long')}
       title={t('tracking.checkIn.title')}
-      footer={<SaveButtons errors={errors} onSave={save} onDelete={fields.log && remove} />}
+      footer={
+        <>
+          <NoteCrisisLine note={note} />
+          <SaveButtons errors={errors} onSave={save} onDelete={fields.log && remove} />
+        </>
+      }
     >
       <ChoiceGroup
         label={t('tracking.checkIn.question')}

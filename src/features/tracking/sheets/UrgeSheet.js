@@ -6,7 +6,7 @@ import { joinFacts, showDay } from '@/shared/utils';
 import { useSession } from '@/storage';
 import { BetFields } from '../components/BetFields';
 import { MoodChoice } from '../components/MoodChoice';
-import { NoteField } from '../components/NoteField';
+import { NoteCrisisLine, NoteField } from '../components/NoteField';
 import { useUrgeForm } from '../hooks/useUrgeForm';
 import { deleteUrge, saveUrge } from '../services/entries';
 
@@ -41,7 +41,12 @@ export function UrgeSheet({ id, day }) {
         clockTimeOf(values.at),
       )}
       title={t(id ? 'tracking.urge.edit' : 'tracking.urge.log')}
-      footer={<SaveButtons errors={errors} onSave={save} onDelete={id && remove} />}
+      footer={
+        <>
+          <NoteCrisisLine note={values.note} />
+          <SaveButtons errors={errors} onSave={save} onDelete={id && remove} />
+        </>
+      }
     >
       {day && <PickerField {...choice('time')} mode="time" value={clockTimeOf(values.at)} />}
       <ChoiceGroup {...choice('intensity')} shape="fives" options={INTENSITIES} />

@@ -52,7 +52,7 @@ export function TextField({
 const styles = StyleSheet.create({
   // A line height would push a one-line field's text off centre on iOS.
   input: { ...panel.field, lineHeight: undefined },
-  multiline: { lineHeight: panel.field.lineHeight, textAlignVertical: 'top' },
+  multiline: { ...arrange.growing, lineHeight: panel.field.lineHeight, textAlignVertical: 'top' },
   withTrailing: { paddingRight: size.button },
   invalid: { borderColor: tone.sos },
   trailing: {

@@ -19,9 +19,7 @@ export function CrisisLines({ country }) {
   const call = (key, number) => ({ icon: 'phone', label: t(key, { number }), onPress: () => dial(number) });
   return (
     <Card role="alert" accent="sos" style={styles.card}>
-      <AppText look="note" color="text">
-        {text}
-      </AppText>
+      <AppText look="small">{text}</AppText>
       {help && (
         <ButtonRow
           buttons={[

@@ -142,4 +142,4 @@ export const Glyph = memo(function Glyph({ name, color = 'text', size = sizes.ic
   return <Icon aria-hidden color={tone[color]} size={size} style={styles.glyph} />;
 });
 
-const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });
+const styles = StyleSheet.create({ glyph: { position: 'relative', flexShrink: 0 } });

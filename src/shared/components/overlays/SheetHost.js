@@ -7,6 +7,7 @@ import { arrange, corner, space, tone } from '../../theme';
 import { Covered } from '../layout/Covered';
 import { closeSheet, emptySheet, useSheet } from './sheets';
 
+const CLOSED = -1;
 const TALLEST = 680;
 const SLIDE = { duration: 220 };
 
@@ -17,23 +18,20 @@ const Handle = () => (
   </View>
 );
 
-function finishClosing() {
-  closeSheet();
-  emptySheet();
-}
+const slide = (sheet, isOpen) => (isOpen ? sheet.current?.expand() : sheet.current?.close());
+const closeOnSwipe = (_from, to) => to === CLOSED && closeSheet();
 
 /** One sheet stays mounted and only its content changes, so opening one costs a single render. */
 export function SheetHost({ sheets }) {
   const { isOpen, content, openings } = useSheet();
-  const [firstIndex] = useState(isOpen ? 0 : -1);
+  const [firstIndex] = useState(isOpen ? 0 : CLOSED);
   const sheet = useRef(null);
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const snapPoints = useMemo(() => [Math.min(TALLEST, height - top - space.lg)], [height, top]);
 
   useLayoutEffect(() => {
-    if (isOpen) sheet.current.expand();
-    else sheet.current.close();
+    slide(sheet, isOpen);
   }, [isOpen, openings]);
 
   useEffect(() => {
@@ -44,6 +42,13 @@ export function SheetHost({ sheets }) {
     });
     return () => back.remove();
   }, [isOpen]);
+
+  // A slide can end after the next open or close was asked for.
+  function settle(index) {
+    const shouldBeOpen = useSheet.getState().isOpen;
+    if (index === CLOSED && !shouldBeOpen) emptySheet();
+    else slide(sheet, shouldBeOpen);
+  }
 
   const Content = content && sheets[content.name];
   return (
@@ -59,13 +64,16 @@ export function SheetHost({ sheets }) {
             animationConfigs={SLIDE}
             enableDynamicSizing={false}
             enablePanDownToClose
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             backgroundComponent={Background}
             handleComponent={Handle}
-            onClose={finishClosing}
+            onAnimate={closeOnSwipe}
+            onChange={settle}
           >
             {Content && <Content key={openings} {...content.params} />}
           </BottomSheet>

@@ -1,15 +1,18 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks';
 import { arrange, panel, size, space, tone } from '../../theme';
 import { ActionButton } from '../controls/ActionButton';
+import { RoundButton } from '../controls/RoundButton';
 import { AppText } from '../layout/AppText';
 import { hideToast, useToast } from './toasts';
 
 const SHOWN_MS = 7000;
 
 export function ToastHost() {
+  const { t } = useTranslation();
   const { toast } = useToast();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(toast?.text);
@@ -34,6 +37,7 @@ export function ToastHost() {
           {toast.text}
         </AppText>
         {toast.action && <ActionButton kind="link" label={toast.action.label} onPress={act} />}
+        <RoundButton kind="bare" icon="close" label={t('common.dismiss')} onPress={hideToast} />
       </View>
     </View>
   );
