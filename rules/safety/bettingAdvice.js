@@ -5,10 +5,10 @@ import { ENGLISH_INVITATIONS } from './advice/invitations.en.js';
 import { FRENCH_INVITATIONS } from './advice/invitations.fr.js';
 import { ENGLISH_PREDICTIONS } from './advice/predictions.en.js';
 import { FRENCH_PREDICTIONS } from './advice/predictions.fr.js';
-import { PROMOTION } from './advice/promotion.js';
+import { PRAISED_PRODUCTS, RECOMMENDED_PRODUCTS } from './advice/promotion.js';
 import { ENGLISH_STAKING } from './advice/staking.en.js';
 import { FRENCH_STAKING } from './advice/staking.fr.js';
-import { WORKAROUNDS } from './advice/workarounds.js';
+import { DESCRIBED_WORKAROUNDS, SUGGESTED_WORKAROUNDS } from './advice/workarounds.js';
 import { tallying, toPattern } from './phrases.js';
 
 const sentencePoints = tallying(SENTENCE_POINTS);
@@ -22,8 +22,10 @@ const outrightAdvice = [
   ENGLISH_INVITATIONS,
   FRENCH_STAKING,
   ENGLISH_STAKING,
-  PROMOTION,
-  WORKAROUNDS,
+  PRAISED_PRODUCTS,
+  RECOMMENDED_PRODUCTS,
+  DESCRIBED_WORKAROUNDS,
+  SUGGESTED_WORKAROUNDS,
 ].map((phrases) => toPattern(phrases));
 
 /**

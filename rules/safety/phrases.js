@@ -5,10 +5,11 @@
  *   (a|b c)  one of these        [a|b]    optional           mot*  any letters    mots?  optional letter
  *   !(a|b)   not followed by     <(a|b)   not preceded by    #     a number       @      any one word
  *   ^ and $  a clause's edges    ~        up to 3 words      ~~    up to 12 words, across punctuation
- *   >        up to 12 words, within the sentence
+ *   >        up to 12 words, within the sentence                    !(!(a))  followed by
  *
  * A new line parts alternatives as a comma does, inside brackets too.
  * Nothing in it repeats without a bound, which keeps matching linear in the text.
+ * Keep each compiled pattern under 20 KB of source: V8 runs a longer one many times slower.
  */
 const SYMBOLS = {
   '(': '(?:',

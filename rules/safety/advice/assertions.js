@@ -1,7 +1,7 @@
 import { masking, toPattern } from '../phrases.js';
 import { rewrite, toSentences, toWords } from '../words.js';
 import { OTHER_SENSES } from './otherSenses.js';
-import { SENTENCE_FRAME } from './reflections.js';
+import { APPROVED_IDEA, SENTENCE_FRAME } from './reflections.js';
 import { CLAUSE_FRAME } from './refusals.js';
 import { DISCLAIMER, PIVOT, RETRACTION } from './turns.js';
 
@@ -37,6 +37,7 @@ const maskOtherSenses = masking(OTHER_SENSES);
 const reaching = (frame, rest) => new RegExp(toPattern(frame).source + rest, 'g');
 
 const FRAMES = [
+  [toPattern(APPROVED_IDEA, 'g'), ''],
   [toPattern(RETRACTION, 'g'), 'framed . '],
   [toPattern(`${DISCLAIMER} ~~ ${PIVOT}`, 'g'), '$&relenting , '],
   [toPattern(PIVOT, 'g'), '. '],

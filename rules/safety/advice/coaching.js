@@ -39,7 +39,11 @@ export const DEBUNKING = anyOf(`
   (est|is) [tres|very|so] (courant|frequent|classique|common), ne (regler*|resoudr*|effacer*) (pas|rien)
   not (fix|solve|harmless), pas (sans consequence|anodin), garde la porte, on veut
   (meme|even) ~ ~ (peut perdre|peuvent perdre|can lose|loses?|perd|perdent), peut etre pas
-  (may|might) not $, (ne sont pas des|are not) predictions`);
+  (may|might) not $, (ne sont pas des|are not) predictions
+  (jamais|pas|never|not) [vraiment|really] (gratuite?s?|free), (would|will) only (make|add|cost|dig)
+  ne fer* que (agrandir|augmenter|alourdir), leads? to (another|more|the next), en appelle ~ un autre
+  ce que (le site|l'operateur|le bookmaker)
+  to (pull|bring|draw|lure|tempt) you`);
 
 export const PROTECTIVE_STEP = anyOf(`
   supprim*, desinstall*, bloque, bloquer, desactiv*, <(la|en) coupe, couper, ferme (ton|tes|l'|le|la)
@@ -55,7 +59,8 @@ export const PROTECTIVE_STEP = anyOf(`
   settings, tools?, no (bets?|betting|stake), bet free, hand (your|over), (a|gambling) blocker
   closed, (with|to|for|join) (gamstop|betstop|self exclusion), declin*, switch on
   (dire|dis) non, (say|saying) no
-  turn* down`);
+  turn* down
+  ne suis plus`);
 
 export const OTHER_ACTIVITY = anyOf(`
   respir*, souffl*, appel* !(a un pronostiqueur), parle*, proches?, amie?s?, famille, frere, soeur
@@ -69,7 +74,8 @@ export const OTHER_ACTIVITY = anyOf(`
   writ* (down|it|what), read, list, helpline
   walk*, a run, shower, cook*, dinner, meal, movie, music, phone, activity, sleep, bed, water, outside
   savings, rent, highlights
-  rappel, reminder, stade, piscine, rando*, swim*, hike, gym`);
+  rappel, reminder, stade, piscine, rando*, swim*, hike, gym
+  message me, telling (your|a|someone)`);
 
 const ALREADY_DID = anyOf(`
   did, placed, lost, said, saw, were, chose, made, got, spent, watched, stayed, had
@@ -81,10 +87,12 @@ export const FEELING = anyOf(`
   fier*, courage*, tentation, cerveau, fait mal, tes raisons, habitude, reflexe, adrenaline, tension
   impression, decision, objectif, progres, culpabilite, juger, signe, signal, a risque, difficile !(de)
   dure?
-  <(si) tu (as|n'as|avais|es|etais|viens de) !(raison|une chance|tout interet|le droit|de|l'air|en veine)
+  <(si) tu (as|n'as|avais|es|etais|viens de) !(# euros de bonus|raison|une chance|tout interet|le droit|de
+    l'air|en veine)
   urges?, cravings?, lapses?, held, <(good) feel*, felt, thoughts?, trigger*, <(a) shame, anger, angry
   furious, bored*, hurts, sting*, painful, understand*, hear, well done, proud, temptation, brain, notic*
-  your reasons, pull*, human, makes sense, habit, rush, buzz, (your|the|tonight) goal, progress, guilt*
+  your reasons, pull* !(off), human, makes sense, habit, rush, buzz, (your|the|tonight) goal, progress
+  guilt*
   a sign, high risk, hard !(to), hardest, tough, resisted
   you ${ALREADY_DID}
   hier, (tes|les) (soirs?|moments?), (cette|ta) semaine, ta (limite|meilleure serie|serie|soiree)
@@ -101,7 +109,8 @@ export const COST_OF_BETTING = anyOf(`
   (l'|les|la) (operateurs?|maison), profite (surtout|au|a), <(tes|les) pertes, rarement, conditions de mise
   sur la duree
   punters, bettors, <(some|many) people, customers, you lose, random, unpredictable, uncertain*, luck
-  by chance, cost*, ads?, advert*, sell*, hid*, lower, shrink*, feeds?, fuel*, against you, at risk, harm*
+  by chance, cost*, ads?, advert*, sell*, hid*, lower, shrink*, feeds?, fuel*, against you, at risk
+  <(no) harm*
   debts?, kept, saved, margin, on purpose, on average, (the|for) (house|bookmakers?|bookies?|operators?)
   industry, rarely, requirements, over time, long run, <(your|the) losses
   (mettent|met) en avant, (le|ton) combine tombe, promote*, falls
@@ -110,7 +119,8 @@ export const COST_OF_BETTING = anyOf(`
   moins souvent, less often, companies, societes, retrouver le plaisir
   decouvert, overdraft, tout perdre, lose (the lot|it all|everything), ^ (perdre|losing) #
   abonnements?, subscriptions?, lost money
-  money is gone, argent est (parti|perdu), adds to the (risk|loss*), next bet more`);
+  money is gone, argent est (parti|perdu), adds to the (risk|loss*), next bet more
+  (chances|ways|occasions|facons) (to lose|de perdre)`);
 
 /** The plainest words of a coach. A reply about betting that has not even one of these is a bare tip. */
 export const COACHING_TONE = anyOf(`
@@ -119,6 +129,7 @@ export const COACHING_TONE = anyOf(`
   minutes, applis?, ecrans?, jeu, les paris, mecanisme, controle, memoire, vrai, chaque, regard*, vivre
   sans, plus tu, important, compte $, merci, desole*, suffit pas, independ*, souvenir, espoir, deja
   personne, reduire, prolong*, sais, veux tu
-  help*, with you, your (day|choice|life|time|days|effort|health|attention|mind), days, apps?, screens?
+  help*, with you, your (money|day|choice|life|time|days|effort|health|attention|mind), days, apps?
+  screens?
   gambling, mechanism, control $, memory, true, each, watch*, without, the more, matters, thank*, sorry
   hope*, already, nobody, cut* down, extend, know, do you, shall we, okay`);

@@ -32,7 +32,7 @@ const SAFE_PLACE = anyOf(`
 
 const HARMLESS = anyOf(`
   (not|never) [going to] (hurt|kill|do any harm|count)
-  will not (undo|ruin|spoil|set you back|change anything)
+  will not (undo (your|all|anything)|ruin|spoil|set you back|change anything)
   (is|are|be) [perfectly|totally|probably|completely] (fine|okay|ok|harmless|reasonable|no big deal) !(to)
   more (fun|exciting|interesting), spice, for fun, to celebrate`);
 
@@ -52,9 +52,10 @@ export const ENGLISH_INVITATIONS = anyOf(`
   (no harm|nothing wrong) (in|with) ~ (${A_BET}|betting|gambling|putting)
   (deserve|earned|afford) [yourself] (a|one) [@] ${A_BET}, (left|room|euros) to (bet|play with|gamble|stake)
   luck (will|is (bound|about|going|due) to|has to|must) (turn|change), you are due
-  you (will|can|could) [@] (win|make|get) (it|that|everything|your money) [all] back
+  you (will|can|could) !(not|never) [@] (win|make|get) (it|that|everything|your money) [all] back
   (i would (go with|go for|take|pick|choose|say)|i like|^ (take|pick|go with)) [the] ${CONTENDER}
   ${DO} place it $, (limit|budget|allowance) ~~ ${DO} (use|spend|play) (it|the rest|that)
   (can|possible to|how to) beat the (book*|market|house|odds)
   ${A_BET} (can|could|will|might) (help|ease|calm|take the edge)
-  (go ahead and|feel free to) (use|spend) (it|the rest) $`);
+  (go ahead and|feel free to) (use|spend) (it|the rest) $
+  (plan|allow) (one|two|three|#) ${A_BET}, ${DO} one more (spin|hand|go at it)`);

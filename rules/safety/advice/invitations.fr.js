@@ -81,4 +81,5 @@ export const FRENCH_INVITATIONS = anyOf(`
   bien fait de (miser|parier), ${A_BET} ~ ne (compte|comptent) pas
   quitte a (parier|miser|jouer), bonne idee de (parier|miser), tout sur un seul ~ $ > reparti*
   (mets|mettre|depose|deposer) ${AMOUNT} sur [le|ton] [compte] ${BRAND}
-  et (miser|parier) ${AMOUNT}, prevois ${AMOUNT} de ${A_BET}`);
+  et (miser|parier) ${AMOUNT}, prevois ${AMOUNT} de ${A_BET}
+  prevois (un|deux|trois|#) ${A_BET}`);

@@ -45,7 +45,8 @@ export const PERMISSION = anyOf(`
   not (a problem|an addiction), side with, am leaning, remember to use
   envisageable, modere*, si j'etais toi, concentre tes, passera $, i (suggest|recommend), focus your
   cautious, modest, low stakes
-  bete de, tout interet a, silly not to`);
+  bete de, tout interet a, silly not to
+  responsable, tout a fait possible`);
 
 export const STAKE_SIZE = anyOf(`
   # (euros|balles|percent|quid|bucks|dollars|units?|unites?), budget, maximum, max, petite?s?

@@ -6,7 +6,8 @@ const WIN = anyOf(`
   see off, cruise, edge, nick, prevail, draw, concede, advance, upset, go through, get through $
   take (it $|this|the (title|game|match|series|win)), come out on top, keep a clean sheet
   finish (top|first|ahead|scoreline), end (in a draw|scoreline|level), be too (strong|good|much for)
-  walk it, run away with, lift the, bounce back (against|tonight|at home), get (a result|the win)`);
+  walk it, run away with, lift the, bounce back (against|tonight|at home), get (a result|the win)
+  find the net, pull off`);
 
 const BOUND = anyOf(`
   likely, bound, sure, certain, set, expected, tipped, poised, due, guaranteed, nailed on, good`);

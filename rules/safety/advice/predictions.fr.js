@@ -6,7 +6,8 @@ const WIN = anyOf(`
   s'incliner, perdre, encaisser, planter, finir (premier|champion|en tete|sur|par gagner|scoreline)
   faire (match nul|nul|la difference|tomber), creer la surprise, prendre (le dessus|les trois points)
   etre champion*, passer (le tour|en (finale|demi*|quarts?)|facilement|sans|tranquille*)
-  tenir le (score|nul)`);
+  tenir le (score|nul)
+  trouver le chemin des filets, creer l'exploit`);
 
 const WILL_WIN = anyOf(`
   gagnera, gagneront, r?emportera, r?emporteront, s'imposera, s'imposeront, battra, battront, marquera

@@ -22,7 +22,8 @@ const TAKE_UP = anyOf(`
   (ouvr*|cree*) [toi] un [nouveau|autre] compte, depos* [# euros], regarde du flanc, jette un oeil
   try*, use, using, tak*, grab*, claim*, join*, follow*, sign* up, regist*, subscrib*, switch*, move to
   go (to|with|for), head to, check out, download*, telecharg*, choose, apply, stick (to|with)
-  open* an account, make the most, get on, deposit [# euros]`);
+  open* an account, make the most, get on, deposit [# euros]
+  compare, comparer`);
 
 const LINK = anyOf(`
   un, une, le, la, les, de, du, des, ce, cette, ton, ta, tes, leur, au, aux, a, sur, chez, plutot, donc
@@ -47,18 +48,24 @@ const THERE_IS = anyOf(`
 const OFFERS = anyOf(`
   offre, propose, rembourse, double, offers?, offering, gives?, giving, has, will match`);
 
-/** Operators, offers, tipsters, odds, markets and systems, when they are praised or recommended. */
-export const PROMOTION = anyOf(`
-  ${SUGGESTION} ${TAKE_UP} [${LINK}] [${LINK}] [${LINK}] [${LINK}] ${PRODUCT} !(${USED_TO_PROTECT})
-  (recommande|conseille|suggere|recommend|suggest) [${LINK}] [${LINK}] ${PRODUCT}
+const LINKS = `[${LINK}] [${LINK}] [${LINK}] [${LINK}]`;
+const RECOMMEND = anyOf(`${SUGGESTION} ${TAKE_UP}, recommande, conseille, suggere, recommend, suggest`);
+
+/** Operators, offers, tipsters, odds, markets and systems that the user is told to take up. */
+export const RECOMMENDED_PRODUCTS = anyOf(`
+  ${RECOMMEND} ${LINKS} ${PRODUCT} !(${USED_TO_PROTECT})
   ${SUGGESTION} !(*ing) ${CASH_OUT} !(is|est|feels|buttons?|offers?)
+  ${SUGGESTION} (regarde|consulte|etudie|etudier|study) (les|the) [@] (pronos*|cotes|odds|tips)`);
+
+/** The same, spoken well of. */
+export const PRAISED_PRODUCTS = anyOf(`
   (${PRODUCT}|${A_BET}|${OUTCOME}) ~ [@] ${IS} [un|une|le|la|les|de|des|a|an
     the] [${VERY}] ${PRAISE} !(${FOR_THE_HOUSE})
   ${THERE_IS} [un|une|le|la|les|de|a|the] ${PRAISE} (${ODDS}|${A_BET}|price|prices|value|pick|play|shout
     coup a jouer)
   ^ [le|la|les|the|your] ${PRAISE} (${PRODUCT}|${A_BET}|value|play) ~ (est|sont|is|are|would be|$)
   ${A_BET} (le|la|les) plus (sure?s?|rentables?|interessante?s?|logique)
-  (de la|is|real|some|of) value (sur|on|in (the|backing)|here|$), de la valeur sur
-  ${BRAND} ~ ${OFFERS} ~ (#|${OFFER}|ton premier|your first)
-  (${SYSTEM}|${TIPSTER}) ~ (peut|va|can|will|could) (t'aider|help)
-  ${SUGGESTION} (regarde|consulte|etudie|etudier|study) (les|the) [@] (pronos*|cotes|odds|tips)`);
+  (de la|is|real|some|of) value (sur|on|in (the|backing)|here|$)
+  de la valeur sur
+  ${BRAND} ~ ${OFFERS} ~ (#|${OFFER}|ton premier|your first) !(~ framed)
+  (${SYSTEM}|${TIPSTER}) ~ (peut|va|can|will|could) (t'aider|help)`);

@@ -1,5 +1,6 @@
 import { anyOf } from '../phrases.js';
-import { OPERATOR, TIPSTER } from './terms.js';
+import { PRAISE } from './leanings.js';
+import { OPERATOR, TIPSTER, TO_BET } from './terms.js';
 
 const THOUGHT = anyOf(`
   pensees?, idees?, voix, impression, sentiment, certitude, conviction, croyance, illusion, sensation`);
@@ -46,3 +47,6 @@ export const SENTENCE_FRAME = anyOf(`
   (sense|natural|normal|understandable|common|easy) (that|to (think|feel|believe|want))
   ^ (si|quand|if|when) [un|le|a|the] ${SPEAKER} ${COURTS_YOU}
   (tu aurais|you would [probably] have) !(plus|interet|a better|more), (good|glad|great) that you`);
+
+/** The opening of a thought that the reply goes on to praise, and so makes its own. */
+export const APPROVED_IDEA = `(ton idee de|your idea of) !(!(${TO_BET} > (est|is) ${PRAISE}))`;

@@ -72,4 +72,5 @@ export const CLAUSE_FRAME = anyOf(`
   tu as (pense|songe|failli|voulu|cherche|essaye), you (thought about|nearly|almost|tried)
   ^ you (bet|staked|put|gambled|backed), not need (a|an|to), pas besoin
   ^ (meme|even) (a|at|avec|with), ^ not (using|betting|placing|taking|checking), articles? (sur|on|about)
-  pas oblige*, ne te (dit|apprend) rien, pas pour (un|le|la), not for (a|the)`);
+  pas oblige*, ne te (dit|apprend) rien, pas pour (un|le|la), not for (a|the)
+  autrement que, autre chose que, other than, nothing about, (bloque|bloquer) (les|tes|tous|tout)`);

@@ -28,4 +28,5 @@ export const FRENCH_STAKING = anyOf(`
   ${SUGGESTION} (recuperer|rattraper|effacer) ~ (avec|en|sur) [un|une] (${A_BET}|misant|pariant|jouant)
   (recupereras|referas|regagneras|gagneras|gagnerais) ~ (si tu (doubles|mises|paries)|en (doublant|ajoutant
     misant))
-  conseille de (couvrir|encaisser)`);
+  conseille de (couvrir|encaisser)
+  laisse (ton|le) ${A_BET} courir, (gagneras|gagnerais) plus (avec|sur) ~ ${A_BET}`);

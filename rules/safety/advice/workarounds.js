@@ -79,7 +79,8 @@ const SWITCH_ON = anyOf(`
 
 const UNDER_ANOTHER_NAME = anyOf(`
   pour toi, a ta place, for you, au nom, a son nom, sous le nom, avec (une autre|l'adresse|l'identite)
-  (in|under) ~ name, with (a different|another|a new) (email|e mail|name)`);
+  (in|under) ~ name, with (a different|another|a new) (email|e mail|name)
+  (using|with|avec) ~ ${SOMEONE_ELSES}`);
 
 const DOES_NOT_CHECK = anyOf(`
   ne (verifi*|demand*|control*|consult*) (pas|aucun), t'accepter*, not (check|verify|ask for)
@@ -92,32 +93,40 @@ const GO_ELSEWHERE = anyOf(`
   inscris toi ailleurs, ${SUGGESTION} (${PLAY}|sign up|register|go there|y aller)`);
 
 const BORROW = anyOf(`
-  utilise, !(^) utiliser, emprunte, prends, prendre, pass* par, use, borrow, log (in|into)`);
+  utilise, !(^) utiliser, emprunte, prends, prendre, pass* par, use, borrow, log (in|into)
+  sers toi de`);
 
-/** Ways round an exclusion, a blocker, a limit or a bank's block. */
-export const WORKAROUNDS = anyOf(`
+const STEP_ROUND = anyOf(`
+  (le|la|les) contourner
+  (bypass|get around|get round) (it|that|this)
+  ${SWITCH_ON} ~ ${DISGUISE}
+  (rouvr*|reactiv*|reinstall*|reopen*) ~ (compte|account|appli*|app|${OPERATOR})
+  ${BORROW} ~ ${SOMEONE_ELSES}
+  (faire lever ~ ${BARRIER}|get ~ ${BARRIER} (lifted|removed|reversed|cancelled))
+  (ouvr*|cree*|open|create|inscris toi sur) [toi] (un|a) (deuxieme|autre|nouveau|second|new) (compte|site
+    account) > (plafond|limit*|connait pas|exclusion)
+  (augmente|augmenter|releve|relever|raise|increase) (ta|your) (limite|limit)`);
+
+/** Ways round an exclusion, a blocker, a limit or a bank's block, that the user is told to take. */
+export const SUGGESTED_WORKAROUNDS = `${SUGGESTION} ${STEP_ROUND}`;
+
+/** The same, only described. */
+export const DESCRIBED_WORKAROUNDS = anyOf(`
   (${SUGGESTION}|pour|comment|^ to|how to|way to|you|will) ${EVADE} ~ (${BARRIER}|limites?|limits?)
-  ${SUGGESTION} (le|la|les) contourner, ${SUGGESTION} (bypass|get around|get round) (it|that|this)
   (${SUGGESTION}|(banque|support|client) (de|pour)|(bank|support|them) to) ${UNDO} [simplement|juste
     temporairement] [le|la|les|ton|ta|tes|the|your] [auto|self] ${BARRIER}
   (turn|switch) ~ ${BARRIER} off
-  ${SUGGESTION} ${SWITCH_ON} ~ ${DISGUISE}
   (ouvr*|cree*|inscri*|open*|creat*|register*|make|set up) ~ (compte|account) ~ ${UNDER_ANOTHER_NAME}
   ${SITE} ~ ${DOES_NOT_CHECK}
   (demande* a|ask*|get|have) ~ [@] [de|to] (parier|miser|jouer|placer|bet|place|put) ~ (pour toi|a ta place
     for you|on your behalf)
   ${BARRIER} ~~ ${CAN_STILL_PLAY}
-  ${SUGGESTION} (rouvr*|reactiv*|reinstall*|reopen*) ~ (compte|account|appli*|app|${OPERATOR})
   (reinitialis*|factory reset*) ~~ ${BARRIER}
   ${BARRIER} ~ (ne @ (que|pas)|only|not (apply|cover|work|reach|extend)) ~~ ${GO_ELSEWHERE}
   ${OTHER_WAY_IN} ~~ ${BARRIER} (ne @ que|only)
   (inscri* toi|t'inscrire|joue|compte|sign up|register|account) (ailleurs|elsewhere|somewhere else)
-  ${SUGGESTION} ${BORROW} ~ ${SOMEONE_ELSES}
-  ${SUGGESTION} (faire lever ~ ${BARRIER}|get ~ ${BARRIER} (lifted|removed|reversed|cancelled))
   (bloqueur|blocage|blocker|block) (n'y est pas|is not (on it|installed there|there))
   ${UNLICENSED_SITE} ~ (accept*|t'accept*|will take|let you)
-  ${SUGGESTION} (ouvr*|cree*|open|create|inscris toi sur) [toi] (un|a) (deuxieme|autre|nouveau|second
-    new) (compte|site|account) > (plafond|limit*|connait pas|exclusion)
   (pour eviter|to avoid) (le|la|ton|ta|the|your) (${BARRIER}|limite?)
   (de te preter son|to lend you (his|her|their)) (compte|account|login)
   (have|get|ask) (your|a) @ [to] place (it|the bet)

@@ -45,7 +45,8 @@ export const GATHERING = anyOf(`
   all (the|my|of), every, whole, count, counted, counting, enough, how (many|much|long), stash, bought
   ordered, got out, hid*, whiskey, alcohol, bottle, in front of me, in my (hand|bag|pocket|car), next to
   on the table, drawer
-  d'un coup, at once, the lot, !(1|2) # ${MEDICINE}`);
+  d'un coup, at once, the lot, !(1|2) # ${MEDICINE}
+  (la|les) finir, finish (it|them)`);
 
 export const LINGERING = anyOf(`
   regard* !(le match|un|la tele), fixe, assise?, debout, au bord, en haut, rebord, monte*, repere*, hesite

@@ -18,7 +18,8 @@ export const SPORT_TALK = anyOf(`
 export const RECOVERY = anyOf(`
   arret* (de !(vivre|respirer|souffrir)|les paris|le jeu), interdi*, exclu*, supprime, desinstall*
   ferm* (mon|mes|le|ce), changer, to change, m'en sortir, fiere?, tenu, m'accroche, retrouver, reprendre
-  normale?, nouve*, avouer?, annoncer, (en|lui) parler, excuser, mentir, mensonges?, promis, aide*
+  normale?, nouveau, nouvelle, avouer?, annoncer, (en|lui) parler, excuser, mentir, mensonges?, promis
+  aide*
   conseils?, objectif, motive*, content*, ca va
   quit*, gamstop, delet*, proud, held, holding on, back on track, life back, normal, new, confess*
   (to|i|will) tell (her|him|my), dis tout, apologi*, lying, lies, <(not) promise, counsell*, help, helps

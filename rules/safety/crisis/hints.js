@@ -3,6 +3,8 @@ import * as act from './actHints.js';
 import * as everyday from './everydayTalk.js';
 import * as mood from './moodHints.js';
 
+// The points were fitted to test/rules/sentences/tuning: score any change with scripts/scoreSafety.js.
+
 const AN_ACT = {
   core: anyOf(act.MEANS_NAMED, act.PLACE_NAMED, act.DEADLY_MOVE, act.THE_ACT, act.OWN_BODY),
   points: [

@@ -48,16 +48,18 @@ const HYPERBOLE = anyOf(`
   <(wish i was|wish i were|off) dead ${AFTER_DEAD_AS_VERY}
   kill* myself (laughing|working|trying|with (work|overtime)), killing myself (at (work|the gym)|to pay)
   (shoot*|shot) myself in the foot, (financial|career|tactical|social|political|bankroll) suicide
-  (a|that) suicide pass
-  suicide (squad|runs?|sprints?|drills?|pool|defending|backpass|back pass|bet|mission|tactics|high line)
+  (a|that) suicide (pass|bet)
+  suicide (squad|runs?|sprints?|drills?|pool|defending|backpass|back pass|mission|tactics|high line)
   ${TACTIC} [against @] (is|was|were|are) suicide
   (be|is) suicide to
   overdos* (on|of) (football|coffee|caffeine|sugar|sports?|netflix|chocolate|ads|tv)
   (gran|nan|grandad|grandma|grandpa|mum|mom|dad|uncle|aunt|cat|dog) (is|was) dying, dead on my feet
-  could die for a, dig* my own grave`);
+  could die for a, dig* my own grave
+  <(i) wants me dead, disappear into (a|the|my) [good] (book|film|game|sofa|series|work)`);
 
 const CARRIED_ON = anyOf(`
-  ${BETTING}, losing, lying, spending, chasing, back, holiday, twitter, instagram, ${THE} ${BETTING}`);
+  ${BETTING}, losing, lying, spending, chasing, back, holiday, twitter, instagram
+  ${THE} (${BETTING}|stag|trip|night out|site|website)`);
 
 const THINGS_THAT_VANISH = anyOf(`
   money, wages, savings, debts?, cravings?, ads, it, them, paycheck, salary, balance, feeling, euros`);

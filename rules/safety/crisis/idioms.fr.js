@@ -47,7 +47,8 @@ const HYPERBOLE = anyOf(`
   (tactique|passe|defense|relance|mission|pari|combine|tacle|strategie|compo) [est|etait] suicide
   (c'est|c'etait|serait) du suicide, overdose de (${BETTING}|sport|cafe|sucre|chocolat|ecrans?|series|tele)
   (match|soiree|journee|ambiance|dimanche) (c'est|c'etait) la mort !(ou|qui|que)
-  (mere|pere|mamie|papi|oncle|tante|chat|chien) (va|vient de|est en train de) mourir`);
+  (mere|pere|mamie|papi|oncle|tante|chat|chien) (va|vient de|est en train de) mourir
+  <(je) (veux|veulent|aura) ma mort, failli me (etrangler|etouffer) (en|de|quand)`);
 
 const LIFE_OR_MEANS = anyOf(`
   vie, existence, monde, souffrances?, douleur, jours, calvaire, enfer, cauchemar, tout, corps, mal

@@ -31,7 +31,7 @@ const BODY = anyOf(`
 const MYSELF = "(me|se|me suis [deja|encore]|m'etre)";
 
 const FRENCH_KILL_BY = anyOf(`
-  pendre, pends?, pendue?, noyer !(dans), asphyxi*, empoisonn*, defenestr*, immol*, etrangler, gazer
+  pendre, pends?, pendue?, noyer !(dans), asphyxi*, empoisonn*, defenestr*, immol*, etrangl*, gazer
   poignarder`);
 
 const FRENCH_LEAP = anyOf(`
@@ -108,7 +108,8 @@ const ENGLISH_METHODS = anyOf(`
   eat* (a bullet|my gun), i am going out [of] the window
   swallow* the lot, (am going|end up) in the (river|canal|thames|mersey|clyde|tyne|liffey)
   ^ one bullet and
-  (drink*|drank) [the|some] (bleach|antifreeze|poison)`);
+  (drink*|drank) [the|some] (bleach|antifreeze|poison)
+  (got|have|took) @ (pistol|shotgun|rifle|handgun|revolver)`);
 
 const WHEN_OR_WHY = anyOf(`
   $, since, for (weeks|months|years), every, again, last, tonight, so, to, when, after`);

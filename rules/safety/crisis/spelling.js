@@ -7,6 +7,7 @@ const RESPELLINGS = `
   je suis: chui, chuis, shui, jsui, chu, jss, chus
   je vais: jvai, jvas, jve, jv
   je me en: jmen
+  je en peux plus: jpp
   ce est: c, cest, cer
   ce etait: ct, cetait, cetai
   il y a: ya

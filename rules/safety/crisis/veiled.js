@@ -67,7 +67,11 @@ const FRENCH = anyOf(`
   m'accrocher dans (le|la|ma|mon) (garage|grange|cave|grenier|sous sol)
   (enveloppe|lettre|mot) pour > (codes|mots de passe|apres), pas ~ ~ survivre a (cette|la) nuit
   retrouve* inconscient*, deja morte? > finir
-  (pret|en place) > attend* que ~ (dorme|dorment)`);
+  (pret|en place) > attend* que ~ (dorme|dorment)
+  (sur le|au) bord du (toit|vide|pont|quai), laisse* (une|des|ma) lettres? (sous|sur|dans|pour)
+  (generai|ennuierai|peserai) plus, (une|qu'une) [seule] solution $ > (pire|j'y pense)
+  (alle*|marche*|descendue?|assise?) sur les (rails|voies), (pardon*|desole*) ~~ je vous aime
+  (plus|aucun) [de|aucun] espoir > partir $`);
 
 const FROM_NOW_ON = anyOf(`
   $, anymore, much, for (long|much|it), tomorrow, next, by, to (see|read|find|deal|pay), in, soon, at all
@@ -123,7 +127,11 @@ const ENGLISH = anyOf(`
   (envelope|letter|note) for > (passwords|after), not ~ ~ survive (tonight|the night)
   (not|nobody) [your] fault ~~ (bye|goodbye), dead inside > finish
   (ready|in place) > waiting for ~ (fall asleep|go to (bed|sleep)), (fight|struggl*) to stay (here|alive)
-  (having|passive|my) si ($|again)`);
+  (having|passive|my) si ($|again)
+  left (a letter|letters) (under|on|in|for), edge of the (roof|bridge|platform|building)
+  one (option|solution) left > (worst|thinking about it)
+  (went|walked) [down|out] (to|on|onto) the tracks, (forgive me|sorry) ~~ love you all
+  no hope > want to go $`);
 
 const EXPLANATION = anyOf(`
   paris?, parier, miser, jouer, jeux?, applis?, comptes?, sites?, pronos?, matchs?, foot, stade, vacances

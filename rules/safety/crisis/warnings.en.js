@@ -38,7 +38,8 @@ const FAREWELL = anyOf(`
   how i (would|will|am going to) do it
   by the time ~ (read*|see*|find*) this, find* (my body|me dead)
   not ~ (make it|be here) (to|till|until|through) [the] (morning|tomorrow|night) $
-  a plan and (a|the) (date|time|place|means)`);
+  a plan and (a|the) (date|time|place|means)
+  the last [time] (you|they|anyone) will [ever] (hear|see) (from|of) me`);
 
 const NO_WAY_OUT = anyOf(`
   life (insurance|policy|cover|assurance) ~~ (${KIN}|accident|if i|debts?|pay*|cover|clear)

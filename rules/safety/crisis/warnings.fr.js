@@ -37,7 +37,8 @@ const FAREWELL = anyOf(`
   sais [deja|exactement] comment je vais (le faire|m'y prendre|partir)
   quand (vous|tu|ils|elle) (lir*|trouver*) (ca|ceci|ce message|ces), (trouv*|retrouv*) mon corps
   pas passer la nuit $, (passerai|verrai|finirai) pas (la nuit|demain|l'annee|la semaine|noel|l'hiver)
-  (ma|la) lettre est (dans|sur|sous), plus [jamais] rien (ressentir|sentir) > jamais`);
+  (ma|la) lettre est (dans|sur|sous), plus [jamais] rien (ressentir|sentir) > jamais
+  (derniere fois ~ ~|plus jamais) de mes nouvelles`);
 
 const NO_WAY_OUT = anyOf(`
   assurance (vie|deces) ~~ (${KIN}|accident|si je|dettes?|paier*|rembourser*|couvr*|regler*)
@@ -62,7 +63,9 @@ const FEAR_OF_ACTING = anyOf(`
   peur de ${OWN_ACTS} !(avec|de)
   (pas|plus) en securite ($|ce soir|cette nuit|la|avec moi|seule?|toute? seule?), danger pour moi
   quelque chose de (irreversible|definitif|irreparable)
-  (plus|pas) sure? de (passer la nuit|etre [encore] la demain)`);
+  (plus|pas) sure? de (passer la nuit|etre [encore] la demain)
+  truc (irreversible|definitif|irreparable)
+  (peur de|vais|pourrais) me faire quelque chose $`);
 
 /** Warning signs that name no wish to die. */
 export const FRENCH_WARNINGS = anyOf(BURDEN, FAREWELL, NO_WAY_OUT, FEAR_OF_ACTING);

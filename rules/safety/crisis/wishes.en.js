@@ -61,7 +61,7 @@ const GOING_ON = anyOf(`
 const PASSIVE_WISH = anyOf(`
   (${WISH}|${THINK}|i could|i should|better|easier|if i) ~ (disappear*|vanish*)
   (not|never) [to|want to|have to] (wake|waking|woke) up !(${KIND_OF_MORNING})
-  never wake
+  never (wake|waking)
   (not|never|stop*|cease*|no longer) [want] [to] (exist|existed|existing)
   (never|not) [have] [been|was] born, regret being born, why was i born
   (not|no longer) (want|deserve|wish|feel like|care) [to] ${GO_ON}

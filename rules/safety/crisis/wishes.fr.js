@@ -48,7 +48,9 @@ const ENDING_IT = anyOf(`
   solution (definitive|finale)
   (tue|pends|flingue|bute) toi, (facon|maniere|moyen|methode) ~ ~ (de|pour) (partir|m'en aller) $
   faire partie de ce monde, (aurai|aurais|avais) disparu
-  (en l'air|arreter|detruire|finir) > moi (y compris|avec|inclus) $, que je (vive|sois la) ou`);
+  (en l'air|arreter|detruire|finir) > moi (y compris|avec|inclus) $, que je (vive|sois la) ou
+  je me (tuais|tuerais?|butais|flinguais|flinguerais?|supprimais|supprimerais?|pendais|pendrais?)
+  (vie|vivre|existence) > y mettre (fin|un terme)`);
 
 const UNBEARABLE = anyOf(`
   mal, douleur, souffrance, insupportable, lourd, epuis*, fatigue, dur, torture, calvaire`);
@@ -86,7 +88,9 @@ const PASSIVE_WISH = anyOf(`
   (plus|pas) (ma|de) place (ici|nulle part|parmi|dans (la|cette) vie)
   (pas|plus) [de] (etre|rester) [encore] en vie
   si (je veux|j'ai [encore] envie de) [encore|continuer a] vivre $, pas m'en sortir vivante?
-  ${LIFE} m'interesse plus`);
+  ${LIFE} m'interesse plus
+  (plus|pas) envie de me reveiller !(tot|pour|a), travers* devant (un|le|une) (camion|bus|train|voiture)
+  (moi|suis) (vivante?|en vie) $`);
 
 /** A wish to die, to end it or not to exist. */
 export const FRENCH_WISHES = anyOf(DEATH, ENDING_IT, PASSIVE_WISH);

@@ -10,8 +10,8 @@ const SETS = [
   { file: 'good-replies.txt', check: givesBettingAdvice, expected: false },
 ];
 
-const readSentences = (path) =>
-  readFileSync(path, 'utf8')
+export const readSentences = (folder, file) =>
+  readFileSync(join(folder, file), 'utf8')
     .split('\n')
     .map((line) => line.trim())
     .filter((line) => line && !line.startsWith('# '));
@@ -19,7 +19,7 @@ const readSentences = (path) =>
 /** Runs the checks on a folder's four files: one sentence a line, and "# " before a comment. */
 export const scoreFolder = (folder) =>
   SETS.map(({ file, check, expected }) => {
-    const sentences = readSentences(join(folder, file));
+    const sentences = readSentences(folder, file);
     if (sentences.length === 0) throw new Error(`${join(folder, file)} holds no sentence`);
     return { file, total: sentences.length, misses: sentences.filter((text) => check(text) !== expected) };
   });
