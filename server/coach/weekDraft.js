@@ -8,6 +8,7 @@ const DAY_NAMES = LANGUAGES.flatMap(lowerCaseWeekdays);
 const ANY_DAY = DAY_NAMES.join('|');
 const DAY_HEADING = new RegExp(`^(${ANY_DAY})\\s*(?:[:,–—-]\\s*|$|\\b)`, 'i');
 const PARTING_WORDS = new RegExp(`(?<!(?:${ANY_DAY})\\W*)\n\n(?!${ANY_DAY})\\p{L}.*$`, 'iu');
+const MOST_LINES_READ = 70;
 const BULLET = /^\s*(?:[-•–]|\d+[.)])?\s*/;
 
 /** 0 to 6, or -1 for any other word. */
@@ -50,6 +51,7 @@ export function readWeekDraft(answer, language) {
   if (problem) return { problem };
 
   const actions = (listed.length > 0 ? listed : actionsInProse(prose))
+    .slice(0, MOST_LINES_READ)
     .map(({ day, text }) => ({ day, text: screenText(text, language, LIMITS.weekAction).text, done: false }))
     .filter(({ text }) => text);
   const items = DAY_KEYS.flatMap((_, day) =>

@@ -75,7 +75,12 @@ test('a bare word in answer to a question is not shown', () => {
 test('phone numbers and links are taken out', () => {
   const inApp = 'numéro indiqué dans l’appli';
   for (const [language, written, shown] of [
-    ['fr', 'Appelle le 3114 ou le 15.', `Appelle le ${inApp} ou le ${inApp}.`],
+    ['fr', 'Appelle le 3114 ou le 15.', `Appelle le ${inApp}.`],
+    ['fr', 'Fais le 112.', `Fais le ${inApp}.`],
+    ['fr', 'Appelle le 3114 jour et nuit.', `Appelle le ${inApp} jour et nuit.`],
+    ['fr', 'Le 09 74 75 13 13 7 jours sur 7.', `Le ${inApp} 7 jours sur 7.`],
+    ['en', 'Call 0808 8020 133 24/7.', 'Call the number shown in the app 24/7.'],
+    ['en', 'Call 112/999.', 'Call the number shown in the app.'],
     ['fr', 'Ils répondent au 09.74.75.13.13 ce soir.', `Ils répondent au ${inApp} ce soir.`],
     ['fr', 'Le +33 (0)9 74 75 13 13 est ouvert.', `Le ${inApp} est ouvert.`],
     ['en', 'Call 1-800-GAMBLER now.', 'Call the number shown in the app now.'],
