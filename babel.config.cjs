@@ -1,2 +1,6 @@
-// The preset adds the worklets plugin by itself.
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  // The preset adds the worklets plugin by itself.
+  presets: ['babel-preset-expo'],
+  // Bundles only the Paper components that are used.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -1,12 +1,13 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { LockGate } from '@/features/account';
-import { startClock } from '@/shared/hooks';
+import { Deferred } from '@/shared/components';
+import { startClock, useHasElapsed } from '@/shared/hooks';
 import { KeyboardProvider } from '@/shared/platform/keyboard';
 import { paperTheme, tone } from '@/shared/theme';
 import { SessionContext, useAccount } from '@/storage';
@@ -22,25 +23,27 @@ const signedOutQueries = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false } },
 });
 
-function CurrentAccount() {
-  const { phase, session } = useAccount();
-  const [hasWaitedEnough, setWaitedEnough] = useState(false);
-  const isShown = phase !== 'starting' || hasWaitedEnough;
+function AfterSplash({ children }) {
+  const phase = useAccount((account) => account.phase);
+  const isShown = useHasElapsed(LONGEST_SPLASH_MS) || phase !== 'starting';
 
   useEffect(() => {
-    if (isShown) {
-      hideSplash();
-      return undefined;
-    }
-    const timer = setTimeout(() => setWaitedEnough(true), LONGEST_SPLASH_MS);
-    return () => clearTimeout(timer);
+    if (isShown) hideSplash();
   }, [isShown]);
 
-  if (!isShown) return null;
+  return isShown && children;
+}
+
+function CurrentAccount() {
+  const session = useAccount((account) => account.session);
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session?.queryClient ?? signedOutQueries}>
-        {session && <SessionDuties />}
+        {session && (
+          <Deferred>
+            <SessionDuties />
+          </Deferred>
+        )}
         <LockGate>
           <Overlays>
             <RootStack />
@@ -59,7 +62,9 @@ export function App() {
       <ThemeProvider theme={paperTheme}>
         <ErrorBoundary>
           <KeyboardProvider>
-            <CurrentAccount />
+            <AfterSplash>
+              <CurrentAccount />
+            </AfterSplash>
           </KeyboardProvider>
         </ErrorBoundary>
       </ThemeProvider>

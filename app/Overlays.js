@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { CheckInSheet, SavingsGoalSheet, UrgeSheet } from '@/features/tracking';
 import {
   Covered,
@@ -10,28 +10,27 @@ import {
   hideToast,
   useSheet,
 } from '@/shared/components';
+import { useHasElapsed } from '@/shared/hooks';
 import { useProfile, useSession } from '@/storage';
 
 // The sheet's libraries are the heaviest in the app, and the first screen needs none of them.
 const SHEET_DELAY_MS = 300;
 
-function Sheets({ isOpen }) {
-  const [isReady, setReady] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), SHEET_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    (isReady || isOpen) && (
-      <SheetHost sheets={{ CheckIn: CheckInSheet, Urge: UrgeSheet, SavingsGoal: SavingsGoalSheet }} />
-    )
-  );
+const SHEETS = { CheckIn: () => CheckInSheet, Urge: () => UrgeSheet, SavingsGoal: () => SavingsGoalSheet };
+
+function Sheets() {
+  const isWanted = useSheet(({ content }) => content !== null);
+  return (useHasElapsed(SHEET_DELAY_MS) || isWanted) && <SheetHost sheets={SHEETS} />;
+}
+
+function UnderSheets({ children }) {
+  const isSheetOpen = useDeferredValue(useSheet(({ isOpen }) => isOpen));
+  return <Covered isCovered={isSheetOpen}>{children}</Covered>;
 }
 
 export function Overlays({ children }) {
   const session = useSession();
   const hasProfile = Boolean(useProfile());
-  const isSheetOpen = useSheet(({ isOpen }) => isOpen) && hasProfile;
 
   // Nothing of one account stays on screen for the next.
   useEffect(
@@ -45,8 +44,8 @@ export function Overlays({ children }) {
 
   return (
     <>
-      <Covered isCovered={isSheetOpen}>{children}</Covered>
-      {hasProfile && <Sheets isOpen={isSheetOpen} />}
+      <UnderSheets>{children}</UnderSheets>
+      {hasProfile && <Sheets />}
       <ToastHost />
       <QuestionHost />
     </>

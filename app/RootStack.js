@@ -24,6 +24,7 @@ import { tone } from '@/shared/theme';
 import { useAccount, useProfile } from '@/storage';
 import { Profile } from './composedScreens';
 import { Tabs } from './Tabs';
+import { WarmUp } from './WarmUp';
 import { withPro } from './withPro';
 
 const Stack = createNativeStackNavigator();
@@ -77,6 +78,7 @@ export function RootStack() {
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
+      {stage === 'tracking' && <WarmUp />}
     </NavigationContainer>
   );
 }

@@ -1,3 +1,4 @@
+import { useArticles } from '@/features/articles';
 import { useMatchReminders } from '@/features/matches';
 import { useEntitlementUpdates } from '@/features/subscription';
 import { useDailyReminder } from '@/features/tracking';
@@ -8,6 +9,7 @@ export function SessionDuties() {
   useSyncTriggers(useSession());
   useEntitlementUpdates();
   useCoachStatus();
+  useArticles();
   useDailyReminder();
   useMatchReminders();
   return null;

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText, Glyph, Touch } from '@/shared/components';
 import { arrange, size, space, tone } from '@/shared/theme';
 
+// VoiceOver has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const ICONS = { Home: 'home', Coach: 'coach', Matches: 'calendar', Report: 'chart', Articles: 'book' };
 
 export function TabBar({ state, navigation, insets }) {
@@ -14,7 +16,7 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Touch
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             style={styles.tab}
             onPress={() => navigation.navigate(name, params)}

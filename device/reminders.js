@@ -20,7 +20,7 @@ setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -34,7 +34,7 @@ export const deviceReminders = {
     if (Platform.OS === 'android')
       await setNotificationChannelAsync(CHANNEL, {
         name: 'Tiens Bon',
-        importance: AndroidImportance.DEFAULT,
+        importance: AndroidImportance.HIGH,
       });
     return toPermission(await requestPermissionsAsync());
   },

@@ -81,7 +81,7 @@ export const HELP_BY_COUNTRY = {
   },
 };
 
-export const OTHER_COUNTRY = 'ZZ';
+const OTHER_COUNTRY = 'ZZ';
 export const COUNTRIES = [...Object.keys(HELP_BY_COUNTRY), OTHER_COUNTRY];
 export const listedCountry = (country) => (COUNTRIES.includes(country) ? country : OTHER_COUNTRY);
 

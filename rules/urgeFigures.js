@@ -2,7 +2,7 @@ import { dayOfUrge, hourOf, isSmallHours, weekdayOf } from './days.js';
 import { TRIGGERS, WEEKDAYS } from './vocabulary.js';
 
 export const DAY_PARTS = ['night', 'morning', 'afternoon', 'evening'];
-export const STRONG_INTENSITY = 8;
+const STRONG_INTENSITY = 8;
 
 function dayPartOf(moment) {
   if (isSmallHours(moment)) return 'night';

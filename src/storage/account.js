@@ -67,6 +67,9 @@ export async function signIn(login) {
   await restoreAccount();
 }
 
+/** The way out of a login that can't be read. The entries stay, for the same user's return. */
+export const signInAgain = () => forgetLogin().then(restoreAccount);
+
 export async function signOut() {
   const { session } = useAccount.getState();
   await endSession(session);

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import memoizeOne from 'memoize-one';
 import { createContext, useCallback, useContext, useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { hasPro } from '#rules/entitlement.js';
@@ -13,9 +14,11 @@ const NOBODY = createStore(() => ({ chunks: {} }));
 
 export const useSession = () => useContext(SessionContext);
 
+const usePeriods = (kind) => useStore(useSession()?.records.state ?? NOBODY, ({ chunks }) => chunks[kind]);
+
 /** `{id, data}` for each record of a kind, or for those of a span of days, in no order. */
 export function useEntries(kind, from, to) {
-  const periods = useStore(useSession()?.records.state ?? NOBODY, ({ chunks }) => chunks[kind]);
+  const periods = usePeriods(kind);
   return useMemo(() => entriesOf(kind, periods, from, to), [kind, periods, from, to]);
 }
 
@@ -24,6 +27,11 @@ export function useRecords(kind, from, to) {
   const entries = useEntries(kind, from, to);
   return useMemo(() => entries.map(({ data }) => data), [entries]);
 }
+
+const allDayLogs = memoizeOne((periods) => entriesOf('dayLog', periods).map(({ data }) => data));
+
+/** Every check-in, as one array that all callers share. */
+export const useDayLogs = () => allDayLogs(usePeriods('dayLog'));
 
 export function useRecord(kind, id) {
   const records = useSession()?.records;

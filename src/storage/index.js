@@ -1,9 +1,18 @@
-export { beginDeletion, followDeletion, restoreAccount, signIn, signOut, useAccount } from './account';
+export {
+  beginDeletion,
+  followDeletion,
+  restoreAccount,
+  signIn,
+  signInAgain,
+  signOut,
+  useAccount,
+} from './account';
 export {
   SessionContext,
   useAiConsent,
   useCoachStatus,
   useCountry,
+  useDayLogs,
   useDeviceValue,
   useDraft,
   useEntries,

@@ -1,7 +1,7 @@
 import { Failure } from '../shared/api/failure.js';
 import { createQueue } from './queue.js';
 
-export const STORE_FORMAT = 1;
+const STORE_FORMAT = 1;
 
 const keysUnder = async (storage, prefix) =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));

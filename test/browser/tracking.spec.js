@@ -33,6 +33,20 @@ test('a bet in both sheets counts once, and holding that day asks about its urge
   expect(await recordsOnServer(user, 'dayLog')).toMatchObject([{ held: true, amountBet: null }]);
 });
 
+test('an old draft never hides what the day has gained since', async ({ phone, start }) => {
+  await start({ at });
+  await phone.tap('J’ai parié');
+  await phone.field('Total misé ce jour-là').fill('10');
+  await phone.tap('Fermer');
+  await phone.tap('Noter une envie');
+  await fillUrge(phone, 'J’ai parié');
+  await phone.field('Total misé ce jour-là').fill('50');
+  await phone.tap('Enregistrer');
+  await phone.tap('Retour');
+  await phone.tap('Modifier');
+  await expect(phone.field('Total misé ce jour-là')).toHaveValue('50');
+});
+
 test('a bet within the weekly limit is no lapse', async ({ phone, start }) => {
   await start({ at, profile: { goal: 'reduce', weeklyLimit: 30 } });
   await logBet(phone, '10');

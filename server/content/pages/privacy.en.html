@@ -90,7 +90,7 @@
         <li>your message and the latest exchanges, or the match or week to prepare for;</li>
         <li>
           a short summary: your goal and limit, your days held, your last 7 days with any amounts bet, your
-          main triggers, your reasons and today’s plans.
+          main triggers, how many urges you had and resisted, your reasons and today’s plans.
         </li>
       </ul>
       <p>
@@ -103,7 +103,7 @@
         too. What the provider has already received falls under its own retention rules. If the provider
         changes, you are asked again.
       </p>
-      <p>If you report a reply, the publisher can read that exchange to look into it.</p>
+      <p>If you report a reply, the publisher can read that reply, but not your messages, to look into it.</p>
 
       <h2>Who else is involved</h2>
       <p>

@@ -90,7 +90,8 @@
         <li>ton message et les derniers échanges, ou le match ou la semaine à préparer ;</li>
         <li>
           un court résumé : ton objectif et ta limite, tes jours tenus, tes 7 derniers jours avec les montants
-          misés, tes principaux déclencheurs, tes raisons et tes plans du jour.
+          misés, le nombre d’envies notées et surmontées, tes principaux déclencheurs, tes raisons et tes
+          plans du jour.
         </li>
       </ul>
       <p>
@@ -103,7 +104,9 @@
         téléphone, où tu peux aussi l’effacer. Ce que le fournisseur a déjà reçu relève de ses propres règles
         de conservation. Si le fournisseur change, ton accord t’est redemandé.
       </p>
-      <p>Si tu signales une réponse, l’éditeur peut lire cet échange pour l’examiner.</p>
+      <p>
+        Si tu signales une réponse, l’éditeur peut lire cette réponse, sans tes messages, pour l’examiner.
+      </p>
 
       <h2>Qui d’autre intervient</h2>
       <p>

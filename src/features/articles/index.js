@@ -1,2 +1,3 @@
+export { useArticles } from './hooks/useArticles';
 export { ArticleScreen } from './screens/ArticleScreen';
 export { ArticlesTab } from './screens/ArticlesTab';

@@ -1,6 +1,8 @@
+export { useAndroidBack } from './useAndroidBack';
 export { useAnnouncement } from './useAnnouncement';
 export { startClock, useClock, useNow, useToday } from './useClock';
-export { useTask } from './useTask';
-export { hasErrors, useValidation } from './useValidation';
+export { useHasElapsed } from './useHasElapsed';
 export { useReminderPermission } from './useReminderPermission';
 export { useSignsOfCrisis } from './useSignsOfCrisis';
+export { useTask } from './useTask';
+export { hasErrors, useValidation } from './useValidation';

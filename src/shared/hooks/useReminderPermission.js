@@ -9,6 +9,6 @@ export function useReminderPermission() {
   });
   return {
     isDenied: data === 'denied',
-    ask: () => ports.reminders.requestPermission().then(() => refetch()),
+    ask: () => ports.reminders.requestPermission().finally(() => refetch()),
   };
 }

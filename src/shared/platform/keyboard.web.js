@@ -4,4 +4,7 @@ export {
   ScrollView as KeyboardAwareScrollView,
   TextInput as BottomSheetTextInput,
   View as KeyboardAvoidingView,
+  View as KeyboardStickyView,
 } from 'react-native';
+
+export function revealFocusedField() {}

@@ -1,11 +1,13 @@
-import { MD3DarkTheme, configureFonts } from 'react-native-paper';
+import { DefaultTheme, configureFonts } from 'react-native-paper';
 import { tone, typeface } from './tokens';
 
+// Not from MD3DarkTheme: importing that one brings all of Paper into the bundle.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: typeface } }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: tone.held,
     onPrimary: tone.ground,
     secondary: tone.info,

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { monthStartOf, shiftDay } from '#rules/days.js';
-import { fromCents } from '#rules/money.js';
+import { fromCents, toCents } from '#rules/money.js';
 import { i18n } from '../copy';
 
 /** Each currency with the region whose way of writing it we follow. */
@@ -75,3 +75,10 @@ export function showWeek(weekStart) {
 }
 
 export const showTakeaway = ({ key, count, total }) => i18n.t(`takeaways.${key}`, { count, total });
+
+export const showGoal = ({ goal, quitStart, weeklySpend, currency }) =>
+  i18n.t('account.profile.summary', {
+    goal: i18n.t(`terms.goal.${goal}`),
+    day: showDay(quitStart, 'full'),
+    spend: showMoney(toCents(weeklySpend), currency),
+  });

@@ -7,6 +7,7 @@ export {
   joinFacts,
   showDay,
   showDuration,
+  showGoal,
   showMoney,
   showNumber,
   showPercent,

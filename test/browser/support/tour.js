@@ -14,6 +14,7 @@ const WORDS = {
 
 async function signUp({ phone, server, t, words, stop }) {
   const email = `nouveau-${Date.now()}@example.org`;
+  await phone.page.route('**/articles', (route) => route.abort());
   await phone.launch();
   await stop('welcome', phone.role('button', t('account.signUp.title')));
   await phone.tap('SOS');

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { ActionButton, Covered, HelpLines, Page, Spacer, answerQuestion } from '@/shared/components';
+import { useAndroidBack } from '@/shared/hooks';
 import { arrange } from '@/shared/theme';
 import { useCountry } from '@/storage';
 import { useAppLock } from '../hooks/useAppLock';
@@ -32,6 +33,7 @@ function LockActions({ onUnlock }) {
 /** The app stays mounted under the cover, so a timer or a draft is still there afterwards. */
 export function LockGate({ children }) {
   const { isCovered, isLocked, unlock } = useAppLock();
+  useAndroidBack(isCovered, () => BackHandler.exitApp());
 
   // A dialog has a window of its own, which nothing can cover.
   useEffect(() => {

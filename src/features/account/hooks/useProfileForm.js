@@ -56,5 +56,5 @@ export function useProfileForm() {
     error: errors[name],
     [handler]: (value) => edit({ [name]: value }),
   });
-  return { values, errors, field, read, validate, discard };
+  return { isEdited: Object.keys(edits).length > 0, values, errors, field, read, validate, discard };
 }

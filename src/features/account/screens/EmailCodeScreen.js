@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PASSWORD_MIN, codeField, emailField, newPasswordField } from '#rules/credentials.js';
@@ -19,6 +20,7 @@ export function EmailCodeScreen({ route }) {
   );
   const [sentTo, setSentTo] = useState(null);
   const [agreed, setAgreed] = useState(NOTHING_AGREED);
+  usePreventRemove(sentTo !== null, () => setSentTo(null));
 
   const sendCode = useTask(async () => {
     const typed = validate(['email']);
@@ -52,7 +54,7 @@ export function EmailCodeScreen({ route }) {
   // A reset for an address with no account turns into a sign-up.
   const mustAgree = lacksAgreement(submit.failure);
   return (
-    <Page form back={() => setSentTo(null)} title={t(`account.${purpose}.title`)}>
+    <Page form back title={t(`account.${purpose}.title`)}>
       <AppText color="quiet">{t('account.code.sent', { email: sentTo })}</AppText>
       <TextField
         {...field('code')}

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, MeterBar, Notice, Page, SaveButtons, Spacer } from '@/shared/components';
+import { useAndroidBack } from '@/shared/hooks';
 import { useSession } from '@/storage';
 import { GoalFields, MoneyFields, ReasonFields } from '../components/ProfileFields';
 import { SignOutButton } from '../components/SignOutButton';
@@ -19,6 +21,8 @@ export function OnboardingScreen() {
   const [index, setIndex] = useState(0);
   const { name, Fields, checks } = STEPS[index];
   const isLast = index === STEPS.length - 1;
+  const stepBack = () => setIndex(index - 1);
+  useAndroidBack(useIsFocused() && index > 0, stepBack);
 
   async function next() {
     const data = form.validate(checks);
@@ -30,13 +34,7 @@ export function OnboardingScreen() {
   }
 
   return (
-    <Page
-      key={name}
-      form
-      small
-      back={index > 0 && (() => setIndex(index - 1))}
-      title={t(`account.onboarding.${name}.title`)}
-    >
+    <Page key={name} form small back={index > 0 && stepBack} title={t(`account.onboarding.${name}.title`)}>
       <MeterBar parts={[{ share: (index + 1) / STEPS.length, color: 'held' }]} />
       <AppText look="label">{t('account.onboarding.step', { step: index + 1, steps: STEPS.length })}</AppText>
       <AppText look="reading">{t(`account.onboarding.${name}.intro`)}</AppText>

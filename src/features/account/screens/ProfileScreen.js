@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { toCents } from '#rules/money.js';
 import {
   ActionButton,
   Card,
@@ -12,7 +11,7 @@ import {
   showToast,
 } from '@/shared/components';
 import { openScreen } from '@/shared/navigation';
-import { showDay, showMoney } from '@/shared/utils';
+import { showGoal } from '@/shared/utils';
 import { useProfile, useSession } from '@/storage';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { LockCard } from '../components/LockCard';
@@ -24,7 +23,7 @@ import { exportEntries, exportEverything } from '../services/exportData';
 export function ProfileScreen({ savings, reminder, subscription, coach }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { goal, quitStart, weeklySpend, currency } = useProfile();
+  const profile = useProfile();
 
   async function signOutOthers() {
     const question = {
@@ -44,11 +43,7 @@ export function ProfileScreen({ savings, reminder, subscription, coach }) {
       <LinkRow
         icon="compass"
         title={t('account.profile.edit')}
-        detail={t('account.profile.summary', {
-          goal: t(`terms.goal.${goal}`),
-          day: showDay(quitStart, 'full'),
-          spend: showMoney(toCents(weeklySpend), currency),
-        })}
+        detail={showGoal(profile)}
         onPress={() => openScreen('EditProfile')}
       />
       {savings}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Page, Spacer, StatusView } from '@/shared/components';
+import { ActionButton, Page, Spacer, StatusView, showFailure } from '@/shared/components';
 import { describeFailure } from '@/shared/copy';
-import { restoreAccount, useAccount } from '@/storage';
+import { restoreAccount, signInAgain, useAccount } from '@/storage';
 
 export function UnreadableScreen() {
   const { t } = useTranslation();
@@ -12,6 +12,11 @@ export function UnreadableScreen() {
       <StatusView icon="alert" title={t('account.unreadable')} text={failure && describeFailure(failure)} />
       <Spacer />
       <ActionButton label={t('common.retry')} onPress={restoreAccount} />
+      <ActionButton
+        kind="link"
+        label={t('account.signIn.again')}
+        onPress={() => signInAgain().catch(showFailure)}
+      />
     </Page>
   );
 }

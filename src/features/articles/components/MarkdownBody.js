@@ -1,9 +1,9 @@
-import { Lexer } from 'marked';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
-import { BelowTheFold } from '@/shared/components';
+import { Deferred } from '@/shared/components';
 import { space, tone, typeScale } from '@/shared/theme';
 import { openLink } from '@/shared/utils';
+import { tokensOf } from '../utils/markdown';
 
 const OPENABLE = /^(https:\/\/|tel:)/i;
 const BLOCKS_IN_VIEW = 4;
@@ -71,14 +71,14 @@ function block(token, key) {
 
 /** `children` follow the text. */
 export function MarkdownBody({ markdown, children }) {
-  const blocks = Lexer.lex(markdown).map(block).filter(Boolean);
+  const blocks = tokensOf(markdown).map(block).filter(Boolean);
   return (
     <>
       {blocks.slice(0, BLOCKS_IN_VIEW)}
-      <BelowTheFold>
+      <Deferred>
         {blocks.slice(BLOCKS_IN_VIEW)}
         {children}
-      </BelowTheFold>
+      </Deferred>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BelowTheFold, Glyph, Page, RoundButton, Section, StatusView, TextField } from '@/shared/components';
+import { Deferred, Glyph, Page, RoundButton, Section, StatusView, TextField } from '@/shared/components';
 import { useRecords } from '@/storage';
 import { ArticleRow } from '../components/ArticleRow';
 import { NoArticlesYet } from '../components/NoArticlesYet';
@@ -32,7 +32,7 @@ function Library({ articles }) {
       <SuggestionCard unread={articles.filter(({ id }) => !marks.get(id)?.read)} />
       <Shelf title={t('articles.savedShelf')} articles={articles.filter(({ id }) => marks.get(id)?.saved)} />
       {firstTheme}
-      <BelowTheFold>{otherThemes}</BelowTheFold>
+      <Deferred>{otherThemes}</Deferred>
     </>
   );
 }

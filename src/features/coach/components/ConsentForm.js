@@ -68,9 +68,9 @@ export function ConsentForm({ onAccept, onDecline }) {
           <Spacer />
           <FailureNotice failure={accept.failure} />
           <ActionButton label={t('coach.consent.accept')} busy={accept.busy} onPress={accept.run} />
-          <ActionButton kind="outline" label={t('coach.consent.decline')} onPress={onDecline} />
         </>
       )}
+      <ActionButton kind="outline" label={t('coach.consent.decline')} onPress={onDecline} />
     </>
   );
 }

@@ -1,10 +1,14 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { ErrorText, RoundButton } from '@/shared/components';
+import { ErrorText, RoundButton, liftToasts } from '@/shared/components';
 import { arrange, corner, panel, size, space, tone } from '@/shared/theme';
+
+const stayClearOfToasts = () => liftToasts(size.button);
 
 export function MessageComposer({ text, error, canSend, onChangeText, onSend }) {
   const { t } = useTranslation();
+  useFocusEffect(stayClearOfToasts);
   return (
     <View style={styles.composer}>
       <ErrorText text={error} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, BelowTheFold, LinkRow, MeterBar, Page, Section } from '@/shared/components';
+import { AppText, Deferred, LinkRow, MeterBar, Page, Section } from '@/shared/components';
 import { openScreen } from '@/shared/navigation';
 import { joinFacts } from '@/shared/utils';
 import { useProgramme } from '../hooks/useProgramme';
@@ -32,7 +32,7 @@ export function ProgrammeScreen() {
       {done > 0 && rows[done]}
       <Section title={t('programme.allDays')}>
         {rows.slice(0, DAYS_IN_VIEW)}
-        <BelowTheFold>{rows.slice(DAYS_IN_VIEW)}</BelowTheFold>
+        <Deferred>{rows.slice(DAYS_IN_VIEW)}</Deferred>
       </Section>
     </Page>
   );

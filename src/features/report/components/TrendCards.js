@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clockTimeOf } from '#rules/days.js';
 import { TREND_WEEKS, weekChange, weekTrend } from '#rules/weekReport.js';
-import { AppText, Card } from '@/shared/components';
+import { AppText, Deferred, Card } from '@/shared/components';
 import { useNow } from '@/shared/hooks';
 import { showDay } from '@/shared/utils';
 import { useHistory } from '@/storage';
@@ -12,9 +12,8 @@ import { FactList } from './FactList';
 
 const WEEKS_PER_TICK = 4;
 
-export function ChangeCard({ weekStart }) {
+function ChangeCard({ history, weekStart }) {
   const { t } = useTranslation();
-  const history = useHistory(weekStart, 2);
   const change = weekChange(history, weekStart, clockTimeOf(useNow()));
   return (
     <Card title={t('report.change.title')}>
@@ -26,9 +25,8 @@ export function ChangeCard({ weekStart }) {
   );
 }
 
-export function TrendCards({ weekStart }) {
+function TrendCharts({ history, weekStart }) {
   const { t } = useTranslation();
-  const history = useHistory(weekStart, TREND_WEEKS);
   const weeks = useMemo(() => weekTrend(history, weekStart), [history, weekStart]);
   if (weeks.length < 2) return null;
 
@@ -51,5 +49,15 @@ export function TrendCards({ weekStart }) {
       {chart(t('report.trend.held'), ({ days }) => days.held, { color: 'held', max: 7 })}
       {chart(t('report.trend.urges'), ({ urges }) => urges.count, { color: 'info' })}
     </>
+  );
+}
+
+export function TrendCards({ weekStart }) {
+  const history = useHistory(weekStart, TREND_WEEKS);
+  return (
+    <Deferred>
+      <ChangeCard history={history} weekStart={weekStart} />
+      <TrendCharts history={history} weekStart={weekStart} />
+    </Deferred>
   );
 }

@@ -6,7 +6,7 @@ import { takeaways } from '#rules/takeaways.js';
 import { weekReport } from '#rules/weekReport.js';
 import {
   AppText,
-  BelowTheFold,
+  Deferred,
   ButtonRow,
   Card,
   FigureRow,
@@ -25,7 +25,7 @@ import { useHistory, useIsPro, useProfile } from '@/storage';
 import { FactList } from '../components/FactList';
 import { PrintCard } from '../components/PrintCard';
 import { TakeawaysCard } from '../components/TakeawaysCard';
-import { ChangeCard, TrendCards } from '../components/TrendCards';
+import { TrendCards } from '../components/TrendCards';
 import { UrgesByDayCard, UrgesByTriggerCard } from '../components/UrgeCards';
 import { UrgeHoursCard } from '../components/UrgeHoursCard';
 import { describeDays, detailFigures, headlineFigures } from '../utils/describeWeek';
@@ -65,7 +65,7 @@ export function ReportTab({ route, navigation }) {
         <WeekMarks statuses={report.statuses} />
         <AppText look="note">{describeDays(report) || t('report.noDays')}</AppText>
       </Card>
-      <BelowTheFold>
+      <Deferred>
         {report.urges.count > 0 ? (
           <>
             <UrgesByDayCard urges={report.urges} />
@@ -84,10 +84,7 @@ export function ReportTab({ route, navigation }) {
           <FactList facts={detailFigures(report, currency)} />
         </Card>
         {isPro ? (
-          <>
-            <ChangeCard weekStart={weekStart} />
-            <TrendCards weekStart={weekStart} />
-          </>
+          <TrendCards weekStart={weekStart} />
         ) : (
           <LinkRow
             icon="chart"
@@ -99,7 +96,7 @@ export function ReportTab({ route, navigation }) {
           />
         )}
         <PrintCard key={weekStart} report={report} history={history} takeaways={found} />
-      </BelowTheFold>
+      </Deferred>
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import { dayOfUrge, daysOfWeek } from '#rules/days.js';
 import { toCents } from '#rules/money.js';
 import { DAY_PARTS } from '#rules/urgeFigures.js';
 import { i18n } from '@/shared/copy';
-import { capitalise, showDay, showMoney, showTakeaway, showWeek } from '@/shared/utils';
+import { capitalise, showDay, showGoal, showMoney, showTakeaway, showWeek } from '@/shared/utils';
 import { describeDays, detailFigures, headlineFigures } from './describeWeek';
 
 const STYLE = `
@@ -52,7 +52,7 @@ function daysTable({ weekStart, statuses, urges }, { dayLogs, profile }) {
 
 export function printedWeek({ report, history, takeaways, withNotes }) {
   const { t } = i18n;
-  const { currency, goal, quitStart, weeklySpend } = history.profile;
+  const { currency } = history.profile;
   const figures = [...headlineFigures(report, currency), ...detailFigures(report, currency)];
   const triggerRow = ({ name, resisted, count }) => [
     t(`terms.trigger.${name}`),
@@ -63,11 +63,7 @@ export function printedWeek({ report, history, takeaways, withNotes }) {
     `<!doctype html><html lang="${i18n.language}"><meta charset="utf-8">${element('title')(t('common.appName'))}<style>${STYLE}</style>`,
     element('h1')(t('report.print.heading', { week: showWeek(report.weekStart) })),
     paragraphs([
-      t('account.profile.summary', {
-        goal: t(`terms.goal.${goal}`),
-        day: showDay(quitStart, 'full'),
-        spend: showMoney(toCents(weeklySpend), currency),
-      }),
+      showGoal(history.profile),
       report.limit ? t('terms.limit.amount', { amount: showMoney(report.limit.limitCents, currency) }) : '',
       describeDays(report),
     ]),

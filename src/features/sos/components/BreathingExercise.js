@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { breathAt } from '#rules/breathing.js';
 import { localMoment } from '#rules/days.js';
 import { ActionButton, AppText } from '@/shared/components';
@@ -25,6 +25,12 @@ export function BreathingExercise({ seconds, onComplete, onStop, onEnd }) {
   useEffect(() => {
     if (isOver) onComplete();
   }, [isOver, onComplete]);
+
+  // Time spent in another app is not time spent breathing.
+  useEffect(() => {
+    const changes = AppState.addEventListener('change', (appState) => appState === 'background' && onStop());
+    return () => changes.remove();
+  }, [onStop]);
 
   const end = useEffectEvent(() =>
     onEnd({ startedAt: localMoment(startedAt), seconds: seconds - left, completed: isOver }),

@@ -12,7 +12,7 @@ import { askStore } from '../services/askStore';
 
 export function OfferPicker({ offers }) {
   const { t } = useTranslation();
-  const { entitlement } = useSession();
+  const { entitlement, values } = useSession();
   const [productId, setProductId] = useState(null);
   const chosen = offers.find((offer) => offer.productId === productId) ?? offers[0];
   const saving = yearlySaving(offers);
@@ -20,6 +20,8 @@ export function OfferPicker({ offers }) {
   const start = chosen.trialDays > 0 ? 'trial' : 'paid';
 
   const buy = useTask(async () => {
+    // A payment that completes later, or after the app was killed, arrives as a store event.
+    await values.set('purchaseStarted', true);
     const receipt = await askStore((billing) => billing.purchase(chosen.productId), 'purchase_failed');
     if (receipt) await entitlement.redeem(receipt);
   });

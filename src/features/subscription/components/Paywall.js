@@ -32,7 +32,7 @@ export function Paywall(header) {
         ))}
       </Card>
       {offers.isPending && <StatusView title={t('common.loading')} />}
-      {offers.data?.length > 0 ? (
+      {offers.data ? (
         <OfferPicker offers={offers.data} />
       ) : (
         <FailureNotice failure={offers.error} onRetry={offers.refetch} />

@@ -18,7 +18,7 @@ export function useEntitlementUpdates() {
     () =>
       ports.billing?.onStoreEvent(({ receipt }) => {
         // On a shared phone, one account's renewal must not hand its subscription to the other.
-        if ((values.get('entitlement')?.state ?? 'none') === 'none') return;
+        if (!values.get('purchaseStarted') && (values.get('entitlement')?.state ?? 'none') === 'none') return;
         // A receipt that can't be sent now is kept, and goes with the next refresh.
         entitlement.redeem(receipt).catch(() => {});
       }),

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { hasWeeklyLimit } from '#rules/dayStatus.js';
 import { AmountField, ChoiceGroup } from '@/shared/components';
+import { useToday } from '@/shared/hooks';
 import { showDay } from '@/shared/utils';
 import { useProfile } from '@/storage';
 
-const DAY_NAMES = ['lastNight', 'today'];
-
-export function BetFields({ fields, error, edit }) {
+export function BetFields({ fields, error }) {
   const { t } = useTranslation();
   const profile = useProfile();
+  const dayNames = fields.days.includes(useToday()) ? ['lastNight', 'today'] : ['dayBefore', 'thatDay'];
   const toOption = (day, index) => ({
     value: day,
-    label: t(`tracking.bet.${DAY_NAMES[index]}`, { day: showDay(day, 'short') }),
+    label: t(`tracking.bet.${dayNames[index]}`, { day: showDay(day, 'short') }),
   });
   return (
     <>
@@ -20,17 +20,15 @@ export function BetFields({ fields, error, edit }) {
           label={t('tracking.bet.whichDay')}
           shape="wide"
           options={fields.days.map(toOption)}
-          value={fields.day}
-          onChange={(day) => edit({ day })}
+          {...fields.day}
         />
       )}
       <AmountField
         label={t('tracking.bet.amount')}
         hint={t(hasWeeklyLimit(profile) ? 'tracking.bet.hintWithLimit' : 'tracking.bet.hint')}
         currency={profile.currency}
-        value={fields.amount}
+        {...fields.amount}
         error={error}
-        onChangeText={(amount) => edit({ amount })}
       />
     </>
   );

@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { daysForBet } from '#rules/checkIn.js';
 import { AppText, ButtonRow, Card, DayMark, openSheet } from '@/shared/components';
+import { useClock } from '@/shared/hooks';
 import { arrange, space } from '@/shared/theme';
 import { showDay } from '@/shared/utils';
 import { useProfile, useRecord, useSession } from '@/storage';
@@ -13,11 +16,21 @@ import { HeldWithMood } from './HeldWithMood';
 export function CheckInCard() {
   const { t } = useTranslation();
   const session = useSession();
-  const { currency } = useProfile();
-  const day = useDayToCheckIn();
+  const { currency, quitStart } = useProfile();
+  const dueDay = useDayToCheckIn();
+  // Last night's answer stays in view: were the faces to come straight back, a double tap would hold today too.
+  const [answeredDay, setAnsweredDay] = useState(null);
+  const day = useClock(({ now }) =>
+    daysForBet({ quitStart, moment: now })[0] === answeredDay ? answeredDay : dueDay,
+  );
   const log = useRecord('dayLog', day);
   const [status] = useDayStatuses(day);
   const summary = log && describeDayLog(log, status, currency);
+
+  function hold(mood) {
+    setAnsweredDay(day);
+    return saveDayLog(session, { date: day, held: true, mood });
+  }
 
   return (
     <Card label={t('tracking.checkIn.ofDay', { day: showDay(day, 'long') })}>
@@ -30,10 +43,7 @@ export function CheckInCard() {
           </View>
         </View>
       ) : (
-        <HeldWithMood
-          prompt={t('tracking.checkIn.prompt')}
-          onMood={(mood) => saveDayLog(session, { date: day, held: true, mood })}
-        />
+        <HeldWithMood prompt={t('tracking.checkIn.prompt')} onMood={hold} />
       )}
       <ButtonRow
         buttons={[

@@ -4,7 +4,7 @@ import { HelpLines, TextField } from '@/shared/components';
 import { useSignsOfCrisis } from '@/shared/hooks';
 import { useCountry } from '@/storage';
 
-export function NoteField({ value, error, edit }) {
+export function NoteField(props) {
   const { t } = useTranslation();
   return (
     <TextField
@@ -12,9 +12,7 @@ export function NoteField({ value, error, edit }) {
       label={t('tracking.note')}
       placeholder={t('tracking.notePlaceholder')}
       max={LIMITS.note}
-      value={value}
-      error={error}
-      onChangeText={(note) => edit({ note })}
+      {...props}
     />
   );
 }

@@ -1,16 +1,14 @@
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
 import { centsNotWagered } from '#rules/money.js';
 import { streakFigures } from '#rules/streak.js';
 import { useToday } from '@/shared/hooks';
-import { useProfile, useRecords } from '@/storage';
+import { useDayLogs, useProfile } from '@/storage';
+
+// Several cards ask, and one pass over the history answers them all.
+const figuresOf = memoizeOne((profile, dayLogs, today) => {
+  const history = { ...profile, dayLogs, today };
+  return { ...streakFigures(history), cents: centsNotWagered(history) };
+});
 
 /** The streak's figures, and the money not wagered in `cents`. */
-export function useFigures() {
-  const { quitStart, weeklySpend } = useProfile();
-  const dayLogs = useRecords('dayLog');
-  const today = useToday();
-  return useMemo(() => {
-    const history = { quitStart, weeklySpend, dayLogs, today };
-    return { ...streakFigures(history), cents: centsNotWagered(history) };
-  }, [quitStart, weeklySpend, dayLogs, today]);
-}
+export const useFigures = () => figuresOf(useProfile(), useDayLogs(), useToday());

@@ -39,12 +39,13 @@ export function useUrgeForm({ id, day }) {
   const isDaySettled = saved?.outcome === 'bet' || Boolean(saved?.lastNight);
   const dayFields = useDayFields({
     edits,
+    edit,
     days: isDaySettled ? [dayOfUrge(saved)] : daysForBet({ quitStart, moment: at }),
   });
 
   const { errors, validate } = useValidation(() => {
-    const { dayLog, amountError } = isBet ? dayFields.read({ held: false }) : {};
-    const lastNight = (isBet || isDaySettled) && dayFields.day !== dayOf(at);
+    const { dayLog, amountError } = isBet ? dayFields.read(false) : {};
+    const lastNight = (isBet || isDaySettled) && dayFields.day.value !== dayOf(at);
     return {
       value: { urge: { at, intensity, trigger, outcome, note, lastNight }, dayLog },
       errors: {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Page, RoundButton } from '@/shared/components';
+import { ActionButton, Deferred, Page, RoundButton } from '@/shared/components';
 import { openScreen } from '@/shared/navigation';
 import { corner } from '@/shared/theme';
 import { CatchUpRow } from '../components/CatchUpRow';
@@ -36,8 +36,10 @@ export function HomeScreen({ notices, cards }) {
       <MilestoneCard />
       <CatchUpRow />
       <WeekCard />
-      <SavingsCard />
-      {cards}
+      <Deferred>
+        <SavingsCard />
+        {cards}
+      </Deferred>
     </Page>
   );
 }

@@ -23,11 +23,11 @@ export function CheckInSheet({ day, didBet, isNow }) {
   const [edits, edit, discard] = useDraft(`checkIn/${day}`, didBet && { held: false });
   const openedLog = useRecord('dayLog', day);
   const held = edits.held ?? openedLog?.held ?? true;
-  const fields = useDayFields({ days: held ? [day] : betDays, edits });
-  const note = edits.note ?? fields.log?.note ?? '';
+  const fields = useDayFields({ days: held ? [day] : betDays, edits, edit });
+  const note = fields.note.value;
 
   const { errors, validate } = useValidation(() => {
-    const { dayLog, amountError } = fields.read({ held, note });
+    const { dayLog, amountError } = fields.read(held);
     return { value: dayLog, errors: { amount: amountError, note: textError(note, LIMITS.note) } };
   });
 
@@ -35,11 +35,11 @@ export function CheckInSheet({ day, didBet, isNow }) {
     const dayLog = validate();
     if (dayLog && (await saveDayLog(session, dayLog))) discard();
   }
-  const remove = async () => (await deleteDayLog(session, fields.day)) && discard();
+  const remove = async () => (await deleteDayLog(session, fields.day.value)) && discard();
 
   return (
     <SheetFrame
-      label={showDay(fields.day, 'long')}
+      label={showDay(fields.day.value, 'long')}
       title={t('tracking.checkIn.title')}
       footer={
         <>
@@ -58,13 +58,9 @@ export function CheckInSheet({ day, didBet, isNow }) {
         value={held}
         onChange={(value) => edit({ held: value })}
       />
-      {!held && <BetFields fields={fields} error={errors.amount} edit={edit} />}
-      <MoodChoice
-        value={fields.mood}
-        hint={t(`terms.mood.${fields.mood}`)}
-        onChange={(mood) => edit({ mood })}
-      />
-      <NoteField value={note} error={errors.note} edit={edit} />
+      {!held && <BetFields fields={fields} error={errors.amount} />}
+      <MoodChoice {...fields.mood} hint={t(`terms.mood.${fields.mood.value}`)} />
+      <NoteField {...fields.note} error={errors.note} />
     </SheetFrame>
   );
 }

@@ -54,11 +54,11 @@ export function UrgeSheet({ id, day }) {
       <ChoiceGroup {...choice('outcome')} shape="wide" options={optionsOf('outcome', OUTCOMES)} />
       {values.outcome === 'bet' && (
         <>
-          <BetFields fields={dayFields} error={errors.amount} edit={edit} />
-          <MoodChoice value={dayFields.mood} onChange={(mood) => edit({ mood })} />
+          <BetFields fields={dayFields} error={errors.amount} />
+          <MoodChoice {...dayFields.mood} />
         </>
       )}
-      <NoteField value={values.note} error={errors.note} edit={edit} />
+      <NoteField value={values.note} error={errors.note} onChangeText={(note) => edit({ note })} />
     </SheetFrame>
   );
 }

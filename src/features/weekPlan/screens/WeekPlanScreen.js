@@ -10,7 +10,7 @@ import {
   Page,
   PeriodPicker,
   SaveButtons,
-  askToConfirm,
+  askToDiscard,
   offerUndo,
   showFailure,
 } from '@/shared/components';
@@ -57,14 +57,7 @@ function Week({ weekStart }) {
     edit({ edited: null });
   }
   async function giveUp() {
-    const question = {
-      title: t('weekPlan.giveUp.title'),
-      text: t('weekPlan.giveUp.text'),
-      label: t('weekPlan.giveUp.action'),
-      dismissLabel: t('common.continue'),
-    };
-    if (JSON.stringify(edited) === JSON.stringify(saved) || (await askToConfirm(question)))
-      edit({ edited: null });
+    if (JSON.stringify(edited) === JSON.stringify(saved) || (await askToDiscard())) edit({ edited: null });
   }
 
   return (
@@ -74,7 +67,7 @@ function Week({ weekStart }) {
         buttons={[
           { icon: 'ai', label: t('weekPlan.personalise'), busy: draft.busy, onPress: draft.run },
           edited
-            ? { label: t('weekPlan.giveUp.action'), onPress: giveUp }
+            ? { label: t('common.discard.action'), onPress: giveUp }
             : {
                 icon: 'edit',
                 label: t(saved.items.length > 0 ? 'common.edit' : 'weekPlan.write'),

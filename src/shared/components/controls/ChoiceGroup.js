@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { arrange, corner, panel, size, space, tone } from '../../theme';
 import { AppText } from '../layout/AppText';
-import { Glyph } from '../layout/Glyph';
 import { Field } from './Field';
 import { Touch } from './Touch';
 
 /**
- * One of `options`, each `{value, label, icon?}`. `shape` is `pills`, `wide` or `fives` (five to a line).
+ * One of `options`, each `{value, label, draw?}`. `shape` is `pills`, `wide` or `fives` (five to a line).
  * With `acts`, a tap does something at once, so the options are buttons rather than radios.
  */
 export function ChoiceGroup({
@@ -34,9 +33,7 @@ export function ChoiceGroup({
               style={[styles.option, styles[shape], isChosen && styles.chosen]}
               onPress={() => onChange(option.value)}
             >
-              {option.icon ? (
-                <Glyph name={option.icon} color={ink} size={26} />
-              ) : (
+              {option.draw?.(ink) ?? (
                 <AppText look="choice" color={ink} centred>
                   {option.label}
                 </AppText>

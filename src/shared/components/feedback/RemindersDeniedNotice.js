@@ -1,11 +1,17 @@
 import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { useReminderPermission } from '../../hooks';
 import { showToast } from '../overlays/toasts';
 import { Notice } from './Notice';
 
 export function RemindersDeniedNotice() {
   const { t } = useTranslation();
-  const onPress = () => openSettings().catch(() => showToast({ text: t('errors.settings') }));
+  const { ask } = useReminderPermission();
+  // iOS has no setting to open until the app has asked once.
+  const onPress = () =>
+    ask()
+      .then((permission) => permission === 'denied' && openSettings())
+      .catch(() => showToast({ text: t('errors.settings') }));
   return (
     <Notice
       icon="bell"

@@ -16,7 +16,12 @@ export function CrisisLines({ country }) {
     ? t('help.crisisText', { name: help.crisis.name ?? t('help.crisisLine') })
     : t('help.crisisNoLine');
   useAnnouncement(text);
-  const call = (key, number) => ({ icon: 'phone', label: t(key, { number }), onPress: () => dial(number) });
+  const call = (key, number) => ({
+    icon: 'phone',
+    label: t(key, { number }),
+    accessibilityHint: t('help.callHint'),
+    onPress: () => dial(number),
+  });
   return (
     <Card role="alert" accent="sos" style={styles.card}>
       <AppText look="small">{text}</AppText>

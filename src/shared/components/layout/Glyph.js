@@ -18,11 +18,6 @@ import Download from 'lucide-react-native/icons/download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import FaceExpressionless from 'lucide-react-native/icons/face-expressionless';
-import FaceGrinning from 'lucide-react-native/icons/face-grinning';
-import FaceNeutral from 'lucide-react-native/icons/face-neutral';
-import FaceSlightlyFrowning from 'lucide-react-native/icons/face-slightly-frowning';
-import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
@@ -35,7 +30,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Milestone from 'lucide-react-native/icons/milestone';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -98,12 +92,6 @@ const GLYPHS = {
   leave: LogOut,
   link: ExternalLink,
   lock: Lock,
-  milestone: Milestone,
-  mood1: FaceSlightlyFrowning,
-  mood2: FaceExpressionless,
-  mood3: FaceNeutral,
-  mood4: FaceSlightlySmiling,
-  mood5: FaceGrinning,
   moon: Moon,
   next: ChevronRight,
   offline: WifiOff,

@@ -1,8 +1,10 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottomSheetTextInput } from '../../platform/keyboard';
+import { useAnnouncement } from '../../hooks';
+import { BottomSheetTextInput, revealFocusedField } from '../../platform/keyboard';
 import { arrange, space } from '../../theme';
 import { RoundButton } from '../controls/RoundButton';
 import { InputContext } from '../controls/TextField';
@@ -15,6 +17,9 @@ const SHEET_INPUT = { Input: BottomSheetTextInput };
 export function SheetFrame({ label, title, footer, children }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const scrollView = useRef(null);
+  const fields = useRef(null);
+  useAnnouncement(title);
   return (
     <View role="dialog" aria-modal aria-label={title} style={styles.frame} onAccessibilityEscape={closeSheet}>
       <View style={styles.header}>
@@ -26,8 +31,12 @@ export function SheetFrame({ label, title, footer, children }) {
         </View>
         <RoundButton icon="close" label={t('common.close')} onPress={closeSheet} />
       </View>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View style={styles.fields}>
+      <BottomSheetScrollView
+        ref={scrollView}
+        onLayout={() => revealFocusedField(scrollView.current, fields.current)}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View ref={fields} collapsable={false} style={styles.fields}>
           <InputContext value={SHEET_INPUT}>{children}</InputContext>
         </View>
       </BottomSheetScrollView>

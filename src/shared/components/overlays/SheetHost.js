@@ -1,15 +1,20 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { BackHandler, Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { createElement, memo, startTransition, useEffect, useMemo, useRef, useState } from 'react';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../hooks';
 import { arrange, corner, space, tone } from '../../theme';
 import { Covered } from '../layout/Covered';
 import { closeSheet, emptySheet, useSheet } from './sheets';
 
 const CLOSED = -1;
 const TALLEST = 680;
-const SLIDE = { duration: 220 };
+const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+
+const slide = (sheet, isOpen) => (isOpen ? sheet.current?.expand() : sheet.current?.close());
+const closeOnSwipe = (_from, to) => to === CLOSED && closeSheet();
 
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 const Handle = () => (
@@ -18,65 +23,72 @@ const Handle = () => (
   </View>
 );
 
-const slide = (sheet, isOpen) => (isOpen ? sheet.current?.expand() : sheet.current?.close());
-const closeOnSwipe = (_from, to) => to === CLOSED && closeSheet();
+function Content({ sheets }) {
+  const content = useSheet((sheet) => sheet.content);
+  return content && createElement(sheets[content.name](), { ...content.params, key: content.key });
+}
 
-/** One sheet stays mounted and only its content changes, so opening one costs a single render. */
-export function SheetHost({ sheets }) {
-  const { isOpen, content, openings } = useSheet();
-  const [firstIndex] = useState(isOpen ? 0 : CLOSED);
+const Panel = memo(function Panel({ sheets }) {
+  // The sheet ignores a call made before it has measured itself, and then goes by its index.
+  const [index, setIndex] = useState(useSheet.getState().isOpen ? 0 : CLOSED);
   const sheet = useRef(null);
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const snapPoints = useMemo(() => [Math.min(TALLEST, height - top - space.lg)], [height, top]);
 
-  useLayoutEffect(() => {
-    slide(sheet, isOpen);
-  }, [isOpen, openings]);
-
-  useEffect(() => {
-    if (!isOpen || process.env.EXPO_OS !== 'android') return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => back.remove();
-  }, [isOpen]);
+  // The slide starts with the tap, not after the form has drawn.
+  useEffect(
+    () =>
+      useSheet.subscribe(({ isOpen }) => {
+        slide(sheet, isOpen);
+        startTransition(() => setIndex(isOpen ? 0 : CLOSED));
+      }),
+    [],
+  );
 
   // A slide can end after the next open or close was asked for.
-  function settle(index) {
-    const shouldBeOpen = useSheet.getState().isOpen;
-    if (index === CLOSED && !shouldBeOpen) emptySheet();
-    else slide(sheet, shouldBeOpen);
+  function settle(reached) {
+    const { isOpen } = useSheet.getState();
+    if (reached === CLOSED && !isOpen) emptySheet();
+    else slide(sheet, isOpen);
   }
 
-  const Content = content && sheets[content.name];
+  return (
+    <BottomSheet
+      ref={sheet}
+      index={index}
+      snapPoints={snapPoints}
+      topInset={top}
+      animationConfigs={SLIDE}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onAnimate={closeOnSwipe}
+      onChange={settle}
+    >
+      <Content sheets={sheets} />
+    </BottomSheet>
+  );
+});
+
+/** One sheet stays mounted and only its content changes. `sheets` maps each name to a function that gives its form. */
+export function SheetHost({ sheets }) {
+  const isOpen = useSheet((sheet) => sheet.isOpen);
+  useAndroidBack(isOpen, closeSheet);
+
   return (
     <View style={[styles.host, !isOpen && styles.closed]}>
       <Covered isCovered={!isOpen}>
         <GestureHandlerRootView style={styles.gestures}>
           {isOpen && <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={closeSheet} />}
-          <BottomSheet
-            ref={sheet}
-            index={firstIndex}
-            snapPoints={snapPoints}
-            topInset={top}
-            animationConfigs={SLIDE}
-            enableDynamicSizing={false}
-            enablePanDownToClose
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            keyboardBlurBehavior="restore"
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            onAnimate={closeOnSwipe}
-            onChange={settle}
-          >
-            {Content && <Content key={openings} {...content.params} />}
-          </BottomSheet>
+          <Panel sheets={sheets} />
         </GestureHandlerRootView>
       </Covered>
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks';
+import { KeyboardStickyView } from '../../platform/keyboard';
 import { arrange, panel, size, space, tone } from '../../theme';
 import { ActionButton } from '../controls/ActionButton';
 import { RoundButton } from '../controls/RoundButton';
@@ -13,7 +14,7 @@ const SHOWN_MS = 7000;
 
 export function ToastHost() {
   const { t } = useTranslation();
-  const { toast } = useToast();
+  const { toast, lift } = useToast();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(toast?.text);
 
@@ -31,7 +32,7 @@ export function ToastHost() {
   }
 
   return (
-    <View style={[styles.anchor, { bottom: bottom + size.tabBar + space.sm }]}>
+    <KeyboardStickyView style={[styles.anchor, { bottom: bottom + size.tabBar + space.sm + lift }]}>
       <View role="status" style={styles.toast}>
         <AppText look="choice" grow style={styles.text}>
           {toast.text}
@@ -39,7 +40,7 @@ export function ToastHost() {
         {toast.action && <ActionButton kind="link" label={toast.action.label} onPress={act} />}
         <RoundButton kind="bare" icon="close" label={t('common.dismiss')} onPress={hideToast} />
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { i18n } from '../../copy';
 
 export const useQuestion = create(() => ({ question: null }));
 
@@ -18,3 +19,11 @@ export function askUser(question) {
 
 export const askToConfirm = ({ label, kind = 'destructive', ...question }) =>
   askUser({ ...question, choices: [{ label, kind, value: true }] });
+
+export const askToDiscard = () =>
+  askToConfirm({
+    title: i18n.t('common.discard.title'),
+    text: i18n.t('common.discard.text'),
+    label: i18n.t('common.discard.action'),
+    dismissLabel: i18n.t('common.discard.keep'),
+  });

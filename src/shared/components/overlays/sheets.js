@@ -3,11 +3,14 @@ import { create } from 'zustand';
 import { hideToast } from './toasts';
 
 /** `content` outlasts `isOpen`, so that a sheet slides away whole. */
-export const useSheet = create(() => ({ isOpen: false, content: null, openings: 0 }));
+export const useSheet = create(() => ({ isOpen: false, content: null }));
 
 export function openSheet(name, params) {
   hideToast();
-  useSheet.setState(({ openings }) => ({ isOpen: true, content: { name, params }, openings: openings + 1 }));
+  useSheet.setState(({ content }) => ({
+    isOpen: true,
+    content: { name, params, key: (content?.key ?? 0) + 1 },
+  }));
 }
 
 export function closeSheet() {

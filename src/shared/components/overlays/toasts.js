@@ -1,7 +1,13 @@
 import { create } from 'zustand';
 import { describeFailure, i18n } from '../../copy';
 
-export const useToast = create(() => ({ toast: null }));
+export const useToast = create(() => ({ toast: null, lift: 0 }));
+
+/** Keeps toasts above a control at the foot of a screen, until the returned function is called. */
+export function liftToasts(lift) {
+  useToast.setState({ lift });
+  return () => useToast.setState({ lift: 0 });
+}
 
 /** `toast` is `{text, action?: {label, onPress}}`. */
 export const showToast = (toast) => useToast.setState({ toast });

@@ -1,4 +1,4 @@
 import { useDeferredValue } from 'react';
 
 /** Draws its children, and later their changes, just after what is in view. */
-export const BelowTheFold = ({ children }) => useDeferredValue(children, null);
+export const Deferred = ({ children }) => useDeferredValue(children, null);
