@@ -24,7 +24,7 @@ export async function consultModel(settings, task, { deadline, onCrisis, beforeS
   }
 
   const { value, problem, retryInMs, corrections = [] } = await attempt();
-  if (value) return { value, problems: [] };
+  if (value) return { value, problems: [problem].filter(Boolean) };
   // A wait that takes most of the time left would only delay the refusal.
   if (retryInMs >= msLeft() / 2) return { problems: [problem] };
   await sleep(retryInMs);

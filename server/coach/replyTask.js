@@ -1,6 +1,7 @@
 import { hideEmailAddresses } from '#rules/coachDigest.js';
 import { LIMITS } from '#rules/vocabulary.js';
-import { bulletList, composeInstructions } from './instructions.js';
+import { asksAboutSafety, pointsToHelp } from './crisisReply.js';
+import { bulletList, composeInstructions, INSTRUCTIONS } from './instructions.js';
 import { answerFormat, objectIn, problemAsReplyTo, screenText, textOf } from './modelText.js';
 
 const ACTIONS = ['breathe', 'wait', 'logUrge'];
@@ -34,6 +35,22 @@ function situationOf({ topic, crisis, history }) {
   return history.some((exchange) => exchange.crisis) ? [topic, 'afterCrisis'] : [topic];
 }
 
+function readReply(answer, { language, message, crisis: wasDetected, articles }) {
+  const crisis = CRISIS_FLAG.test(answer.content);
+  const screened = screenText(textOf(answer), language, LIMITS.coachMessage);
+  const { text, problem = problemAsReplyTo(message, text) } = screened;
+  if (problem) return { problem, crisis };
+  // Someone who may be in danger never gets a reply that missed it.
+  if ((wasDetected || crisis) && !asksAboutSafety(text) && !pointsToHelp(text)) {
+    return {
+      value: { text: INSTRUCTIONS[language].crisisReply, proposal: null },
+      problem: 'missed_crisis',
+      crisis,
+    };
+  }
+  return { value: { text, proposal: toProposal(objectIn(answer.content)?.proposal, articles) }, crisis };
+}
+
 /** What to ask the model for one chat message, and how to read its answer. */
 export function replyTask({ language, topic, message, crisis, history, digest, articles }) {
   // What changes least comes first, where a provider's prompt cache can reuse it.
@@ -50,18 +67,6 @@ export function replyTask({ language, topic, message, crisis, history, digest, a
       text: { type: 'string' },
       proposal: { type: 'string', enum: ['none', ...ACTIONS, ...articles.map(({ id }) => id)] },
     }),
-    read(answer) {
-      const { text, problem = problemAsReplyTo(message, text) } = screenText(
-        textOf(answer),
-        language,
-        LIMITS.coachMessage,
-      );
-      const proposal = toProposal(objectIn(answer.content)?.proposal, articles);
-      return {
-        value: problem ? undefined : { text, proposal },
-        problem,
-        crisis: CRISIS_FLAG.test(answer.content),
-      };
-    },
+    read: (answer) => readReply(answer, { language, message, crisis, articles }),
   };
 }

@@ -119,6 +119,12 @@ describe('crisis', () => {
     assert.ok(lastSent()[0].content.includes(INSTRUCTIONS.fr.afterCrisis));
   });
 
+  test('a reply that misses the danger gives way to the app’s own words', async () => {
+    ai.script({ content: 'Tu prends soin de toi, bravo.' });
+    const { body } = await user.say('ils seraient mieux sans moi');
+    assert.deepEqual([body.crisis, body.text], [true, INSTRUCTIONS.fr.crisisReply]);
+  });
+
   test('the model’s warning reaches the user even when its answer does not', async () => {
     ai.script({ content: '{"crisis": true, "text": "Je' }, { status: 500 });
     assert.deepEqual((await user.say('Bonsoir')).body, { error: 'coach_unavailable', crisis: true });
