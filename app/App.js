@@ -3,13 +3,12 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { LockGate } from '@/features/account';
 import { Deferred } from '@/shared/components';
 import { startClock, useHasElapsed } from '@/shared/hooks';
 import { KeyboardProvider } from '@/shared/platform/keyboard';
-import { paperTheme, tone } from '@/shared/theme';
+import { tone } from '@/shared/theme';
 import { SessionContext, useAccount } from '@/storage';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Overlays } from './Overlays';
@@ -59,15 +58,14 @@ export function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.app}>
       <StatusBar style="light" />
-      <ThemeProvider theme={paperTheme}>
-        <ErrorBoundary>
-          <KeyboardProvider>
-            <AfterSplash>
-              <CurrentAccount />
-            </AfterSplash>
-          </KeyboardProvider>
-        </ErrorBoundary>
-      </ThemeProvider>
+
+      <ErrorBoundary>
+        <KeyboardProvider>
+          <AfterSplash>
+            <CurrentAccount />
+          </AfterSplash>
+        </KeyboardProvider>
+      </ErrorBoundary>
     </SafeAreaProvider>
   );
 }

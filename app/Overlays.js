@@ -1,7 +1,9 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
+import { dayOf } from '#rules/days.js';
 import { CheckInSheet, SavingsGoalSheet, UrgeSheet } from '@/features/tracking';
 import {
   Covered,
+  Deferred,
   QuestionHost,
   SheetHost,
   ToastHost,
@@ -10,23 +12,40 @@ import {
   hideToast,
   useSheet,
 } from '@/shared/components';
-import { useHasElapsed } from '@/shared/hooks';
+import { useClock, useHasElapsed } from '@/shared/hooks';
 import { useProfile, useSession } from '@/storage';
 
 // The sheet's libraries are the heaviest in the app, and the first screen needs none of them.
 const SHEET_DELAY_MS = 300;
 
-const SHEETS = { CheckIn: () => CheckInSheet, Urge: () => UrgeSheet, SavingsGoal: () => SavingsGoalSheet };
+function TrackingSheets() {
+  const [sheets] = useState(() => {
+    const openedAt = useClock.getState().now;
+    return {
+      CheckIn: { Form: CheckInSheet, likelyParams: { openedAt, day: dayOf(openedAt), didBet: true } },
+      Urge: { Form: UrgeSheet, likelyParams: { openedAt } },
+      SavingsGoal: { Form: SavingsGoalSheet },
+    };
+  });
+  return <SheetHost sheets={sheets} />;
+}
 
 function Sheets() {
   const isWanted = useSheet(({ content }) => content !== null);
-  return (useHasElapsed(SHEET_DELAY_MS) || isWanted) && <SheetHost sheets={SHEETS} />;
+  return (useHasElapsed(SHEET_DELAY_MS) || isWanted) && <TrackingSheets />;
 }
 
 function UnderSheets({ children }) {
   const isSheetOpen = useDeferredValue(useSheet(({ isOpen }) => isOpen));
   return <Covered isCovered={isSheetOpen}>{children}</Covered>;
 }
+
+const Messages = () => (
+  <>
+    <ToastHost />
+    <QuestionHost />
+  </>
+);
 
 export function Overlays({ children }) {
   const session = useSession();
@@ -46,8 +65,9 @@ export function Overlays({ children }) {
     <>
       <UnderSheets>{children}</UnderSheets>
       {hasProfile && <Sheets />}
-      <ToastHost />
-      <QuestionHost />
+      <Deferred>
+        <Messages />
+      </Deferred>
     </>
   );
 }

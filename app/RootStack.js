@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment } from 'react';
 import {
   AppleSignUpScreen,
   DeleteAccountScreen,
@@ -20,6 +21,7 @@ import { PaywallScreen } from '@/features/subscription';
 import { AfterLapseScreen, CatchUpScreen, HistoryScreen } from '@/features/tracking';
 import { WeekPlanScreen } from '@/features/weekPlan';
 import { navigationRef } from '@/shared/navigation';
+import { usePreferences } from '@/shared/preferences';
 import { tone } from '@/shared/theme';
 import { useAccount, useProfile } from '@/storage';
 import { Profile } from './composedScreens';
@@ -68,12 +70,18 @@ const SCREENS_BY_STAGE = {
 // Root is in every stage too, so help that is open outlasts a change of stage and has a way back.
 const HELP_SCREENS = { Sos: () => SosScreen, Breathing: () => BreathingScreen, Crisis: () => CrisisScreen };
 
+// Dates and amounts are formatted outside React's sight, so a new language redraws each screen whole.
+const InLanguage = ({ children }) => (
+  <Fragment key={usePreferences(({ language }) => language)}>{children}</Fragment>
+);
+const inCurrentLanguage = ({ children }) => <InLanguage>{children}</InLanguage>;
+
 export function RootStack() {
   const phase = useAccount((account) => account.phase);
   const stage = useProfile() ? 'tracking' : phase;
   return (
     <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={inCurrentLanguage}>
         {Object.entries({ ...SCREENS_BY_STAGE[stage], ...HELP_SCREENS }).map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}

@@ -5,8 +5,8 @@ import { decodeFolder } from './userDisk.js';
 
 const chunkNameOf = ({ at }) => `chat/${dayOf(at)}`;
 // Times are UTC texts of one length. A reply can share its question's.
-const sortKeyOf = ({ at, role }) => at + (role === 'user' ? 0 : 1);
-const inOrder = (messages) => messages.sort((a, b) => (sortKeyOf(a) < sortKeyOf(b) ? -1 : 1));
+const comesFirst = (a, b) => (a.at === b.at ? a.role === 'user' : a.at < b.at);
+const inOrder = (messages) => messages.sort((a, b) => (comesFirst(a, b) ? -1 : 1));
 
 /** The coach chat on this device, one chunk a day, read on first use. */
 export function createChatLog({ disk, values, request }) {

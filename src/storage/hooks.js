@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import memoizeOne from 'memoize-one';
-import { createContext, useCallback, useContext, useMemo, useState } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { hasPro } from '#rules/entitlement.js';
 import { useClock } from '@/shared/hooks/useClock';
@@ -58,22 +58,19 @@ export const useAiConsent = () => useDeviceValue('aiConsent') === true;
 
 export const useCoachStatus = () => useQuery(useSession().ai.statusQuery);
 
+const NO_EDITS = {};
+
 /**
  * What the user has changed in a form, kept while the session lasts so that closing the form loses nothing.
- * Returns `[edits, edit, discard]`; `preset` overrides a kept draft when the form opens.
- * `edit` takes a patch or, after a wait, a function of the latest edits.
+ * Returns `[edits, edit, discard]`; `edit` takes a patch or, after a wait, a function of the latest edits.
  */
-export function useDraft(key, preset) {
+export function useDraft(key) {
   const { drafts } = useSession();
-  const [edits, setEdits] = useState(() => ({ ...drafts.get(key), ...preset }));
-  const edit = useCallback(
-    (change) => {
-      const patch = typeof change === 'function' ? change(drafts.get(key) ?? {}) : change;
-      drafts.set(key, { ...drafts.get(key), ...patch });
-      setEdits((current) => ({ ...current, ...patch }));
-    },
-    [drafts, key],
-  );
-  const discard = useCallback(() => drafts.delete(key), [drafts, key]);
-  return [edits, edit, discard];
+  const edits = useStore(drafts, (all) => all[key] ?? NO_EDITS);
+  const edit = (change) =>
+    drafts.setState((all) => {
+      const latest = all[key] ?? NO_EDITS;
+      return { [key]: { ...latest, ...(typeof change === 'function' ? change(latest) : change) } };
+    });
+  return [edits, edit, () => drafts.setState({ [key]: NO_EDITS })];
 }

@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
 import { createHttpClient } from '../shared/api/httpClient.js';
 import { createAiAccess } from './aiAccess.js';
 import { createChatLog } from './chatLog.js';
@@ -9,6 +10,9 @@ import { entriesOf } from './records/queries.js';
 import { openRecordStore } from './records/recordStore.js';
 import { createSyncLoop } from './syncLoop.js';
 import { openUserDisk } from './userDisk.js';
+
+// The screen shows a save before the network gets any work.
+const SYNC_DELAY_MS = 250;
 
 // A query fails at once when offline, so that its screen can say so, and runs again on reconnection.
 const QUERY_DEFAULTS = { networkMode: 'always', retry: false, refetchOnReconnect: true };
@@ -29,9 +33,8 @@ export async function openSession({ login, storage, server, now = Date.now, newI
   const sync = createSyncLoop(() => records.exchange((body) => request('POST', '/sync', { body })));
   const chat = createChatLog({ disk, values, request });
 
-  // Sync waits for the next task, so the screen shows a save first.
   const thenSync = (result) => {
-    setTimeout(sync.run);
+    setTimeout(sync.run, SYNC_DELAY_MS);
     return result;
   };
 
@@ -45,7 +48,7 @@ export async function openSession({ login, storage, server, now = Date.now, newI
     chat,
     ai: createAiAccess({ values, request, queryClient, sync, chat }),
     entitlement: createEntitlement({ values, request }),
-    drafts: new Map(),
+    drafts: createStore(() => ({})),
 
     /** `{id, data}` for each record of a kind, or for those of a span of days. */
     entries: (kind, from, to) => entriesOf(kind, records.state.getState().chunks[kind], from, to),

@@ -18,6 +18,7 @@ export { ErrorText } from './feedback/ErrorText';
 export { FailureNotice } from './feedback/FailureNotice';
 export { Notice } from './feedback/Notice';
 export { RemindersDeniedNotice } from './feedback/RemindersDeniedNotice';
+export { Spinner } from './feedback/Spinner';
 export { StatusView } from './feedback/StatusView';
 export { CoachButton } from './help/CoachButton';
 export { CountryField } from './help/CountryField';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   Card,
+  Deferred,
   LegalLinks,
   LinkRow,
   Page,
@@ -54,24 +55,26 @@ export function ProfileScreen({ savings, reminder, subscription, coach }) {
           <LanguageChoice />
         </Card>
       </Section>
-      <Section title={t('terms.tabs.Coach')}>{coach}</Section>
-      <Section title={t('subscription.title')}>{subscription}</Section>
-      <Section title={t('account.profile.data')}>
-        <LinkRow
-          icon="download"
-          title={t('account.profile.exportJson')}
-          onPress={attempt(exportEverything)}
+      <Deferred>
+        <Section title={t('terms.tabs.Coach')}>{coach}</Section>
+        <Section title={t('subscription.title')}>{subscription}</Section>
+        <Section title={t('account.profile.data')}>
+          <LinkRow
+            icon="download"
+            title={t('account.profile.exportJson')}
+            onPress={attempt(exportEverything)}
+          />
+          <LinkRow icon="document" title={t('account.profile.exportCsv')} onPress={attempt(exportEntries)} />
+          <LinkRow icon="device" title={t('account.others.title')} onPress={attempt(signOutOthers)} />
+        </Section>
+        <SignOutButton kind="outline" icon="leave" />
+        <ActionButton
+          kind="destructive"
+          label={t('account.deletion.open')}
+          onPress={() => openScreen('DeleteAccount')}
         />
-        <LinkRow icon="document" title={t('account.profile.exportCsv')} onPress={attempt(exportEntries)} />
-        <LinkRow icon="device" title={t('account.others.title')} onPress={attempt(signOutOthers)} />
-      </Section>
-      <SignOutButton kind="outline" icon="leave" />
-      <ActionButton
-        kind="destructive"
-        label={t('account.deletion.open')}
-        onPress={() => openScreen('DeleteAccount')}
-      />
-      <LegalLinks />
+        <LegalLinks />
+      </Deferred>
     </Page>
   );
 }

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { Divider, Text, ThemeProvider } from 'react-native-paper';
 import { Deferred } from '@/shared/components';
-import { space, tone, typeScale } from '@/shared/theme';
+import { paperTheme, space, tone, typeScale } from '@/shared/theme';
 import { openLink } from '@/shared/utils';
 import { tokensOf } from '../utils/markdown';
 
 const OPENABLE = /^(https:\/\/|tel:)/i;
-const BLOCKS_IN_VIEW = 4;
+const BLOCKS_IN_VIEW = 3;
 
 /** Anything that is not emphasis or a safe link, HTML included, comes out as its text. */
 function inline(token, key) {
@@ -73,13 +73,13 @@ function block(token, key) {
 export function MarkdownBody({ markdown, children }) {
   const blocks = tokensOf(markdown).map(block).filter(Boolean);
   return (
-    <>
+    <ThemeProvider theme={paperTheme}>
       {blocks.slice(0, BLOCKS_IN_VIEW)}
       <Deferred>
         {blocks.slice(BLOCKS_IN_VIEW)}
         {children}
       </Deferred>
-    </>
+    </ThemeProvider>
   );
 }
 

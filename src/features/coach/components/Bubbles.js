@@ -1,8 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { AiLabel, AppText, RoundButton, askToConfirm, showFailure, showToast } from '@/shared/components';
+import {
+  AiLabel,
+  AppText,
+  RoundButton,
+  Spinner,
+  askToConfirm,
+  showFailure,
+  showToast,
+} from '@/shared/components';
 import { arrange, corner, panel, space, tone } from '@/shared/theme';
 import { useSession } from '@/storage';
 
@@ -20,7 +27,7 @@ export function WaitingBubble() {
   const { t } = useTranslation();
   return (
     <View role="status" style={[styles.reply, styles.waiting]}>
-      <ActivityIndicator aria-hidden size={16} />
+      <Spinner size={16} />
       <AppText look="note">{t('coach.waiting')}</AppText>
     </View>
   );

@@ -44,7 +44,7 @@ export function Transcript({ messages, pending, children }) {
       ref={list}
       inverted
       data={newestFirst}
-      initialNumToRender={6}
+      initialNumToRender={3}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       renderItem={({ item, index }) => <Row message={item} previous={newestFirst[index + 1]} />}

@@ -90,7 +90,7 @@ export function MatchesTab() {
       <SectionList
         sections={sections}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={12}
+        initialNumToRender={9}
         windowSize={5}
         ListHeaderComponent={header}
         renderSectionHeader={({ section: { key } }) => (

@@ -5,6 +5,7 @@ import {
   AppText,
   Card,
   CoachButton,
+  Deferred,
   DeviceHelpLines,
   Disclaimer,
   HelpLines,
@@ -43,10 +44,12 @@ export function SosScreen() {
         </Card>
       )}
       <ActionButton icon="wind" label={t('sos.breathe')} onPress={() => openScreen('Breathing')} />
-      {isPro && coach}
-      {profile ? <HelpLines country={profile.country} /> : <DeviceHelpLines />}
-      {!isPro && coach}
-      <Disclaimer />
+      <Deferred>
+        {isPro && coach}
+        {profile ? <HelpLines country={profile.country} /> : <DeviceHelpLines />}
+        {!isPro && coach}
+        <Disclaimer />
+      </Deferred>
     </Page>
   );
 }

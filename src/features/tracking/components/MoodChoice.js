@@ -12,23 +12,21 @@ const MOUTHS = [
   'M7.5 13.5q4.5 8.5 9 0z',
 ];
 
+const draw = (mood, ink) => (
+  <Svg aria-hidden width={30} height={30} viewBox="0 0 24 24">
+    <Path
+      d={HEAD_AND_EYES + MOUTHS[mood - 1]}
+      fill="none"
+      stroke={tone[ink]}
+      strokeWidth={1.7}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  </Svg>
+);
+
 export function MoodChoice(props) {
   const { t } = useTranslation();
-  const options = MOUTHS.map((mouth, index) => ({
-    value: index + 1,
-    label: t(`terms.mood.${index + 1}`),
-    draw: (ink) => (
-      <Svg aria-hidden width={30} height={30} viewBox="0 0 24 24">
-        <Path
-          d={HEAD_AND_EYES + mouth}
-          fill="none"
-          stroke={tone[ink]}
-          strokeWidth={1.7}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    ),
-  }));
+  const options = MOUTHS.map((_, index) => ({ value: index + 1, label: t(`terms.mood.${index + 1}`), draw }));
   return <ChoiceGroup label={t('tracking.mood')} shape="fives" options={options} {...props} />;
 }

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { daysForBet } from '#rules/checkIn.js';
 import { clockTimeOf, dayOf, dayOfUrge, isSmallHours, localMoment } from '#rules/days.js';
 import { LIMITS } from '#rules/vocabulary.js';
 import { useValidation } from '@/shared/hooks';
 import { textError } from '@/shared/utils';
-import { useDraft, useProfile, useSession } from '@/storage';
+import { useDraft, useProfile, useRecord } from '@/storage';
 import { useDayFields } from './useDayFields';
 
 const USUAL_TIME = '20:00';
@@ -23,14 +22,10 @@ function momentOf({ saved, day, time, openedAt }) {
 }
 
 /** An urge being edited (`id`), added to a chosen `day`, or happening now (neither). */
-export function useUrgeForm({ id, day }) {
+export function useUrgeForm({ id, day, openedAt }) {
   const { t } = useTranslation();
-  const { records } = useSession();
   const { quitStart } = useProfile();
-  const [{ saved, openedAt }] = useState(() => ({
-    saved: records.read('urge', id),
-    openedAt: localMoment(Date.now()),
-  }));
+  const saved = useRecord('urge', id);
   const [edits, edit, discard] = useDraft(`urge/${id ?? day ?? 'now'}`);
 
   const { intensity, trigger, outcome, note = '' } = { ...saved, ...edits };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FigureRow, Page } from '@/shared/components';
+import { Deferred, FigureRow, Page } from '@/shared/components';
 import { useToday } from '@/shared/hooks';
 import { DayEntries } from '../components/DayEntries';
 import { MonthCalendar } from '../components/MonthCalendar';
@@ -20,7 +20,9 @@ export function HistoryScreen() {
         ]}
       />
       <MonthCalendar selected={day} onSelect={setDay} />
-      <DayEntries day={day} />
+      <Deferred>
+        <DayEntries day={day} />
+      </Deferred>
     </Page>
   );
 }

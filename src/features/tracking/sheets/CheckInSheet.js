@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { daysForBet } from '#rules/checkIn.js';
 import { LIMITS } from '#rules/vocabulary.js';
 import { ChoiceGroup, SaveButtons, SheetFrame } from '@/shared/components';
-import { useClock, useValidation } from '@/shared/hooks';
+import { useValidation } from '@/shared/hooks';
 import { showDay, textError } from '@/shared/utils';
 import { useDraft, useProfile, useRecord, useSession } from '@/storage';
 import { BetFields } from '../components/BetFields';
@@ -13,16 +13,15 @@ import { useDayFields } from '../hooks/useDayFields';
 import { deleteDayLog, saveDayLog } from '../services/entries';
 
 /** `didBet` opens on a bet; `isNow` says that the user did not pick `day`, so a night-time bet may ask for it. */
-export function CheckInSheet({ day, didBet, isNow }) {
+export function CheckInSheet({ openedAt, day, didBet, isNow }) {
   const { t } = useTranslation();
   const session = useSession();
   const { quitStart } = useProfile();
-  const [betDays] = useState(() =>
-    isNow ? daysForBet({ quitStart, moment: useClock.getState().now }) : [day],
-  );
-  const [edits, edit, discard] = useDraft(`checkIn/${day}`, didBet && { held: false });
+  const betDays = isNow ? daysForBet({ quitStart, moment: openedAt }) : [day];
+  const [edits, edit, discard] = useDraft(`checkIn/${day}`);
+  const [chosenHeld, setHeld] = useState(null);
   const openedLog = useRecord('dayLog', day);
-  const held = edits.held ?? openedLog?.held ?? true;
+  const held = chosenHeld ?? (!didBet && openedLog?.held !== false);
   const fields = useDayFields({ days: held ? [day] : betDays, edits, edit });
   const note = fields.note.value;
 
@@ -56,7 +55,7 @@ export function CheckInSheet({ day, didBet, isNow }) {
           { value: false, label: t('terms.outcome.bet') },
         ]}
         value={held}
-        onChange={(value) => edit({ held: value })}
+        onChange={setHeld}
       />
       {!held && <BetFields fields={fields} error={errors.amount} />}
       <MoodChoice {...fields.mood} hint={t(`terms.mood.${fields.mood.value}`)} />

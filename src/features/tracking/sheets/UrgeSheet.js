@@ -15,10 +15,10 @@ const INTENSITIES = Array.from({ length: 10 }, (_, index) => ({
   label: String(index + 1),
 }));
 
-export function UrgeSheet({ id, day }) {
+export function UrgeSheet({ openedAt, id, day }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { values, dayFields, errors, edit, discard, validate } = useUrgeForm({ id, day });
+  const { values, dayFields, errors, edit, discard, validate } = useUrgeForm({ id, day, openedAt });
 
   async function save() {
     const records = validate();

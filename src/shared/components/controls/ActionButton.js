@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { arrange, corner, size, space, tone } from '../../theme';
+import { Spinner } from '../feedback/Spinner';
 import { AppText } from '../layout/AppText';
 import { Glyph } from '../layout/Glyph';
 import { Touch } from './Touch';
@@ -12,11 +12,7 @@ export function ActionButton({ label, kind = 'primary', icon, compact, busy, sty
   const isSmall = compact || kind === 'link';
   return (
     <Touch aria-busy={busy} style={[styles.button, styles[kind], isSmall && styles.small, style]} {...props}>
-      {busy ? (
-        <ActivityIndicator aria-hidden size={size.icon} color={tone[ink]} />
-      ) : (
-        icon && <Glyph name={icon} color={ink} />
-      )}
+      {busy ? <Spinner size={size.icon} color={tone[ink]} /> : icon && <Glyph name={icon} color={ink} />}
       <AppText look={isSmall ? 'choice' : 'button'} color={ink} centred style={styles.label}>
         {label}
       </AppText>

@@ -1,8 +1,28 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { arrange, corner, panel, size, space, tone } from '../../theme';
 import { AppText } from '../layout/AppText';
 import { Field } from './Field';
 import { Touch } from './Touch';
+
+const Option = memo(function Option({ value, label, draw, shape, acts, isChosen, onChoose }) {
+  const ink = isChosen ? 'ground' : 'text';
+  return (
+    <Touch
+      {...(!acts && { role: 'radio', 'aria-checked': isChosen })}
+      aria-label={label}
+      style={[styles.option, styles[shape], isChosen && styles.chosen]}
+      onPress={() => onChoose(value)}
+    >
+      {draw?.(value, ink) ?? (
+        <AppText look="choice" color={ink} centred>
+          {label}
+        </AppText>
+      )}
+    </Touch>
+  );
+});
 
 /**
  * One of `options`, each `{value, label, draw?}`. `shape` is `pills`, `wide` or `fives` (five to a line).
@@ -19,28 +39,20 @@ export function ChoiceGroup({
   hint,
   error,
 }) {
+  const choose = useLatestCallback(onChange);
   return (
     <Field label={!hideLabel && label} hint={hint} error={error}>
       <View role={acts ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
-        {options.map((option) => {
-          const isChosen = option.value === value;
-          const ink = isChosen ? 'ground' : 'text';
-          return (
-            <Touch
-              key={option.value}
-              {...(!acts && { role: 'radio', 'aria-checked': isChosen })}
-              aria-label={option.label}
-              style={[styles.option, styles[shape], isChosen && styles.chosen]}
-              onPress={() => onChange(option.value)}
-            >
-              {option.draw?.(ink) ?? (
-                <AppText look="choice" color={ink} centred>
-                  {option.label}
-                </AppText>
-              )}
-            </Touch>
-          );
-        })}
+        {options.map((option) => (
+          <Option
+            key={option.value}
+            {...option}
+            shape={shape}
+            acts={acts}
+            isChosen={option.value === value}
+            onChoose={choose}
+          />
+        ))}
       </View>
     </Field>
   );

@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { arrange, corner, size, space, tone } from '../../theme';
 import { AppText } from '../layout/AppText';
 import { Glyph } from '../layout/Glyph';
+import { Spinner } from './Spinner';
 
 /** An empty or finished state, or, with no `icon`, a wait. */
 export function StatusView({ icon, title, text }) {
   return (
     <View style={styles.view}>
-      <View style={styles.badge}>
-        {icon ? <Glyph name={icon} color="held" size={26} /> : <ActivityIndicator aria-label={title} />}
-      </View>
+      <View style={styles.badge}>{icon ? <Glyph name={icon} color="held" size={26} /> : <Spinner />}</View>
       <AppText look="strong" centred>
         {title}
       </AppText>

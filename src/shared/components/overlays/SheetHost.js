@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { createElement, memo, startTransition, useEffect, useMemo, useRef, useState } from 'react';
+import { Activity, memo, startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
@@ -23,9 +23,18 @@ const Handle = () => (
   </View>
 );
 
-function Content({ sheets }) {
+/** Each form is drawn ahead, unseen, so that opening it only has to reveal it. */
+function Forms({ sheets }) {
   const content = useSheet((sheet) => sheet.content);
-  return content && createElement(sheets[content.name](), { ...content.params, key: content.key });
+  const round = useSheet((sheet) => sheet.round);
+  return Object.entries(sheets).map(([name, { Form, likelyParams }]) => {
+    const isShown = content?.name === name;
+    return (
+      <Activity key={name + round} mode={isShown ? 'visible' : 'hidden'}>
+        <Form {...(isShown ? content.params : likelyParams)} />
+      </Activity>
+    );
+  });
 }
 
 const Panel = memo(function Panel({ sheets }) {
@@ -73,12 +82,12 @@ const Panel = memo(function Panel({ sheets }) {
       onAnimate={closeOnSwipe}
       onChange={settle}
     >
-      <Content sheets={sheets} />
+      <Forms sheets={sheets} />
     </BottomSheet>
   );
 });
 
-/** One sheet stays mounted and only its content changes. `sheets` maps each name to a function that gives its form. */
+/** One sheet stays mounted and only its content changes. `sheets` maps names to `{Form, likelyParams}`. */
 export function SheetHost({ sheets }) {
   const isOpen = useSheet((sheet) => sheet.isOpen);
   useAndroidBack(isOpen, closeSheet);
