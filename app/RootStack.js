@@ -20,6 +20,7 @@ import { BreathingScreen, CrisisScreen, SosScreen } from '@/features/sos';
 import { PaywallScreen } from '@/features/subscription';
 import { AfterLapseScreen, CatchUpScreen, HistoryScreen } from '@/features/tracking';
 import { WeekPlanScreen } from '@/features/weekPlan';
+import { Deferred } from '@/shared/components';
 import { navigationRef } from '@/shared/navigation';
 import { usePreferences } from '@/shared/preferences';
 import { tone } from '@/shared/theme';
@@ -86,7 +87,7 @@ export function RootStack() {
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
-      {stage === 'tracking' && <WarmUp />}
+      <Deferred>{stage === 'tracking' && <WarmUp />}</Deferred>
     </NavigationContainer>
   );
 }

@@ -1,22 +1,19 @@
-import { Activity, useEffect } from 'react';
+import { useEffect } from 'react';
 import { RECORD_SCHEMAS } from '#rules/records.js';
 import { SosScreen } from '@/features/sos';
-import { useHasElapsed } from '@/shared/hooks';
+import { HistoryScreen } from '@/features/tracking';
+import { Rehearsal } from '@/shared/components';
 
-/** Code is slowest on its first run, so what a bad moment needs runs once, unseen, just after launch. */
+/** Just after launch, gets ready what a bad moment needs: SOS, a first save, and the history. */
 export function WarmUp() {
-  const [hasStarted, hasEnded] = [useHasElapsed(100), useHasElapsed(1500)];
-
   useEffect(() => {
-    if (hasStarted) RECORD_SCHEMAS.urge.safeParse({ at: '', intensity: 0, trigger: '' });
-  }, [hasStarted]);
+    RECORD_SCHEMAS.urge.safeParse({ at: '', intensity: 0, trigger: '' });
+  }, []);
 
   return (
-    hasStarted &&
-    !hasEnded && (
-      <Activity mode="hidden">
-        <SosScreen />
-      </Activity>
-    )
+    <Rehearsal>
+      <SosScreen />
+      <HistoryScreen />
+    </Rehearsal>
   );
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { dayOf } from '#rules/days.js';
 import { createQueue } from './queue.js';
-import { decodeFolder } from './userDisk.js';
+import { decodeAll } from './userDisk.js';
 
 const chunkNameOf = ({ at }) => `chat/${dayOf(at)}`;
 // Times are UTC texts of one length. A reply can share its question's.
@@ -17,9 +17,9 @@ export function createChatLog({ disk, values, request }) {
   const withMessages = (task) =>
     inTurn(async () => {
       if (!state.getState().messages) {
-        const chunks = await decodeFolder(
+        const chunks = await decodeAll(
           disk,
-          'chat',
+          await disk.list('chat'),
           (text) => [...JSON.parse(text)],
           () => values.set('chatPulledUntil', null),
         );

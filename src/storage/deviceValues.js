@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
-import { decodeFolder } from './userDisk.js';
+import { decodeAll } from './userDisk.js';
 
 /** What one user keeps on this device only, by name: settings, consent, copies of what the server owns. */
 export async function openDeviceValues(disk) {
-  const saved = await decodeFolder(disk, 'values', (text, name) => [name, JSON.parse(text)]);
+  const saved = await decodeAll(disk, await disk.list('values'), (text, name) => [name, JSON.parse(text)]);
   const state = createStore(() => Object.fromEntries(saved));
   return {
     state,

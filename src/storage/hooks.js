@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import memoizeOne from 'memoize-one';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
 import { createStore, useStore } from 'zustand';
 import { hasPro } from '#rules/entitlement.js';
 import { useClock } from '@/shared/hooks/useClock';
@@ -72,5 +72,13 @@ export function useDraft(key) {
       const latest = all[key] ?? NO_EDITS;
       return { [key]: { ...latest, ...(typeof change === 'function' ? change(latest) : change) } };
     });
-  return [edits, edit, () => drafts.setState({ [key]: NO_EDITS })];
+
+  // Dropped only once the form is gone, or it would go blank as it slides away.
+  const isDiscarded = useRef(false);
+  useEffect(() => () => isDiscarded.current && drafts.setState({ [key]: NO_EDITS }), [drafts, key]);
+  function discard() {
+    isDiscarded.current = true;
+  }
+
+  return [edits, edit, discard];
 }

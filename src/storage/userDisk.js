@@ -24,11 +24,13 @@ export async function openUserDisk(storage, userId) {
     });
 
   const disk = {
-    /** `[name, text]` for everything in a folder. */
-    async readFolder(folder) {
-      const pairs = await storage.multiGet(await keysUnder(storage, `${prefix}${folder}/`));
-      return pairs.map(([key, text]) => [key.slice(prefix.length), text]);
-    },
+    list: async (folder) =>
+      (await keysUnder(storage, `${prefix}${folder}/`)).map((key) => key.slice(prefix.length)),
+    readMany: async (names) =>
+      (await storage.multiGet(names.map((name) => prefix + name))).map(([key, text]) => [
+        key.slice(prefix.length),
+        text,
+      ]),
     read: (name) => storage.getItem(prefix + name),
     write: (pairs) => change(() => storage.multiSet(pairs.map(([name, text]) => [prefix + name, text]))),
     remove: (names) => change(() => storage.multiRemove(names.map((name) => prefix + name))),
@@ -44,13 +46,13 @@ export async function openUserDisk(storage, userId) {
   return disk;
 }
 
-/** Decodes a folder. What can't be decoded is moved to `damaged/`, after `onDamage`, and never overwritten. */
-export async function decodeFolder(disk, folder, decode, onDamage) {
+/** Decodes the named items. What can't be decoded is moved to `damaged/`, after `onDamage`, and never overwritten. */
+export async function decodeAll(disk, names, decode, onDamage) {
   const decoded = [];
   const damaged = [];
-  for (const [name, text] of await disk.readFolder(folder)) {
+  for (const [name, text] of await disk.readMany(names)) {
     try {
-      decoded.push(decode(text, name.slice(folder.length + 1)));
+      decoded.push(decode(text, name.slice(name.indexOf('/') + 1)));
     } catch {
       damaged.push([name, text]);
     }

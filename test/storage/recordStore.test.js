@@ -50,7 +50,7 @@ test('a chunk cut short is set aside, the others stand, and synced entries come 
   phone.storage.items.set(key, cutShort);
 
   const reopened = await relaunch(t, phone);
-  assert.equal(reopened.records.wasDamaged, true);
+  assert.equal(reopened.records.state.getState().wasDamaged, true);
   assert.deepEqual(Object.keys(reopened.contents('dayLog')), ['2026-05-31']);
   await reopened.sync.run();
   assert.deepEqual(reopened.records.read('dayLog', june(1)), heldOn(june(1)));
@@ -112,7 +112,7 @@ test('ten years travel in pages; a launch then writes nothing, and a save under 
   tablet.storage.written = 0;
   const reopened = await relaunch(t, tablet);
   await reopened.sync.run();
-  assert.equal(tablet.storage.written, 0);
+  assert.deepEqual([tablet.storage.written, reopened.entries('urge').length], [0, 16_000]);
   await reopened.records.write([
     { kind: 'urge', data: urgeAt(`${june(28)}T20:00:00+02:00`) },
     ...dayLog(lapseOn(june(28))),

@@ -39,6 +39,7 @@ export { MeterBar } from './layout/MeterBar';
 export { Page } from './layout/Page';
 export { PageHeader } from './layout/PageHeader';
 export { ProgressRing } from './layout/ProgressRing';
+export { Rehearsal } from './layout/Rehearsal';
 export { Section } from './layout/Section';
 export { Spacer } from './layout/Spacer';
 export { WeekMarks } from './layout/WeekMarks';

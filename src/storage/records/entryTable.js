@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
-import { decodeFolder } from '../userDisk.js';
+import { decodeAll } from '../userDisk.js';
 import { SYNCED, decodeChunk, encodeChunk, periodFor } from './chunkFormat.js';
+
+const URGE_WEEKS_AT_LAUNCH = 12;
 
 /**
  * Every entry in memory, mirroring the chunks on disk. `state` holds `chunks[kind][period]`, replaced
@@ -12,23 +14,39 @@ export async function openEntryTable(disk, onDamage) {
   const find = (kind, id) => ofKind(kind).get(id);
   const all = () => [...byKind.values()].flatMap((entries) => [...entries.values()]);
 
-  for (const chunk of await decodeFolder(disk, 'records', decodeChunk, onDamage)) {
-    for (const entry of chunk) {
+  const state = createStore(() => ({ chunks: {}, waiting: [], wasDamaged: false }));
+
+  async function load(names) {
+    const noteDamage = () => onDamage().then(() => state.setState({ wasDamaged: true }));
+    const loaded = (await decodeAll(disk, names, decodeChunk, noteDamage)).flat();
+    for (const entry of loaded) {
       // A crash while an entry moved between two chunks leaves it in both.
       const twin = find(entry.kind, entry.id);
       if (!twin || twin.stamp < entry.stamp) ofKind(entry.kind).set(entry.id, entry);
     }
+    const chunks = { ...state.getState().chunks };
+    for (const kind of new Set(loaded.map((entry) => entry.kind))) {
+      chunks[kind] = {};
+      ofKind(kind).forEach((entry) => (chunks[kind][entry.period] ??= []).push(entry));
+    }
+    state.setState({ chunks, waiting: all().filter(({ mark }) => mark !== SYNCED) });
   }
 
-  const loaded = { chunks: {}, waiting: [] };
-  byKind.forEach((entries, kind) => {
-    const periods = (loaded.chunks[kind] = {});
-    entries.forEach((entry) => {
-      (periods[entry.period] ??= []).push(entry);
-      if (entry.mark !== SYNCED) loaded.waiting.push(entry);
-    });
-  });
-  const state = createStore(() => loaded);
+  // Old urges are most of a long history, and the first screen shows none of them.
+  const names = await disk.list('records');
+  const unread = new Set(
+    names
+      .filter((name) => name.startsWith('records/urge/'))
+      .sort()
+      .slice(0, -URGE_WEEKS_AT_LAUNCH),
+  );
+  await load(names.filter((name) => !unread.has(name)));
+
+  /** Must have ended before any `put`. */
+  async function loadRest() {
+    if (unread.size > 0) await load([...unread]);
+    unread.clear();
+  }
 
   /** Rewrites only the chunks concerned. Memory follows once the disk has them. */
   async function put(changes) {
@@ -65,5 +83,5 @@ export async function openEntryTable(disk, onDamage) {
     });
   }
 
-  return { state, find, all, put };
+  return { state, find, all, loadRest, put };
 }

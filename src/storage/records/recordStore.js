@@ -7,13 +7,13 @@ import { reconcile, toChange } from './reconcile.js';
 
 /** One user's records on this device, and their side of the sync protocol. */
 export async function openRecordStore({ disk, now, newId }) {
-  let wasDamaged = false;
+  let cursor = await disk.read('cursor');
   const table = await openEntryTable(disk, () => {
-    wasDamaged = true;
+    cursor = null;
     return disk.remove(['cursor']);
   });
-  let cursor = await disk.read('cursor');
-  const inTurn = createQueue();
+  const queue = createQueue();
+  const inTurn = (task) => queue(() => table.loadRest().then(task));
 
   async function stampAndPut(edits, blind) {
     const clock = blind ? 0 : Math.max(0, now());
@@ -35,8 +35,9 @@ export async function openRecordStore({ disk, now, newId }) {
 
   return {
     state: table.state,
-    wasDamaged,
     read,
+    /** Resolves once old entries are in memory too. */
+    loadAll: () => inTurn(),
 
     /**
      * Saves `{kind, id?, data}` edits in one write (null data deletes) and returns their undo.
@@ -60,6 +61,7 @@ export async function openRecordStore({ disk, now, newId }) {
     /** Sends what is unsent and pulls what is new, page by page, through `send`. */
     async exchange(send) {
       const unsent = () => table.state.getState().waiting.filter(({ mark }) => mark === UNSENT);
+      await inTurn();
       let answer;
       do {
         const sent = unsent().slice(0, LIMITS.changesPerSync);

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Notice } from '@/shared/components';
 import { useSession } from '@/storage';
 
 export function DamageNotice() {
   const { t } = useTranslation();
-  const [isShown, setShown] = useState(useSession().records.wasDamaged);
-  if (!isShown) return null;
+  const [isShown, setShown] = useState(true);
+  const wasDamaged = useStore(useSession().records.state, (state) => state.wasDamaged);
+  if (!wasDamaged || !isShown) return null;
   return (
     <Notice
       icon="alert"

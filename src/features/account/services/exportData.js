@@ -13,6 +13,7 @@ const recordsOf = (session, kind) => session.entries(kind).map(({ id, data }) =>
 export async function exportEverything(session) {
   // Offline, the export holds the chat as this device has it.
   await session.chat.pull().catch(() => {});
+  await session.records.loadAll();
   const everything = {
     format: EXPORT_FORMAT,
     exportedAt: useClock.getState().now,
@@ -29,7 +30,8 @@ export async function exportEverything(session) {
   });
 }
 
-export function exportEntries(session) {
+export async function exportEntries(session) {
+  await session.records.loadAll();
   const text = entriesCsv({
     dayLogs: recordsOf(session, 'dayLog'),
     urges: recordsOf(session, 'urge'),

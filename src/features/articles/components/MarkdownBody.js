@@ -1,12 +1,11 @@
+import { Lexer } from 'marked';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Text, ThemeProvider } from 'react-native-paper';
 import { Deferred } from '@/shared/components';
 import { paperTheme, space, tone, typeScale } from '@/shared/theme';
 import { openLink } from '@/shared/utils';
-import { tokensOf } from '../utils/markdown';
 
 const OPENABLE = /^(https:\/\/|tel:)/i;
-const BLOCKS_IN_VIEW = 3;
 
 /** Anything that is not emphasis or a safe link, HTML included, comes out as its text. */
 function inline(token, key) {
@@ -69,14 +68,16 @@ function block(token, key) {
   }
 }
 
-/** `children` follow the text. */
+const Blocks = ({ markdown }) => Lexer.lex(markdown).map(block);
+
+/** The opening, up to the first heading, shows first. `children` follow the text. */
 export function MarkdownBody({ markdown, children }) {
-  const blocks = tokensOf(markdown).map(block).filter(Boolean);
+  const [opening] = markdown.split(/^#/m, 1);
   return (
     <ThemeProvider theme={paperTheme}>
-      {blocks.slice(0, BLOCKS_IN_VIEW)}
+      <Blocks markdown={opening} />
       <Deferred>
-        {blocks.slice(BLOCKS_IN_VIEW)}
+        <Blocks markdown={markdown.slice(opening.length)} />
         {children}
       </Deferred>
     </ThemeProvider>

@@ -1,16 +1,14 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { weekStartOf } from '#rules/days.js';
 import { suggestArticle } from '#rules/takeaways.js';
 import { weekReport } from '#rules/weekReport.js';
 import { AppText, Card, Glyph, Touch } from '@/shared/components';
-import { useHasElapsed, useToday } from '@/shared/hooks';
+import { useToday } from '@/shared/hooks';
 import { openScreen } from '@/shared/navigation';
 import { space } from '@/shared/theme';
 import { joinFacts, showTakeaway } from '@/shared/utils';
 import { useHistory } from '@/storage';
-import { tokensOf } from '../utils/markdown';
 import { iconOf } from './ArticleRow';
 
 export function SuggestionCard({ unread }) {
@@ -22,12 +20,6 @@ export function SuggestionCard({ unread }) {
     unread.map(({ id }) => id),
   );
   const article = unread.find(({ id }) => id === articleId);
-
-  // The lexer's first run is ten times slower than the next, so it happens before the tap.
-  const isSettled = useHasElapsed(200);
-  useEffect(() => {
-    if (isSettled && article) tokensOf(article.body);
-  }, [isSettled, article]);
 
   if (!article) return null;
   return (

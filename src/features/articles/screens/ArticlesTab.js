@@ -1,12 +1,22 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Deferred, Glyph, Page, RoundButton, Section, StatusView, TextField } from '@/shared/components';
+import {
+  Deferred,
+  Glyph,
+  Page,
+  Rehearsal,
+  RoundButton,
+  Section,
+  StatusView,
+  TextField,
+} from '@/shared/components';
 import { useRecords } from '@/storage';
 import { ArticleRow } from '../components/ArticleRow';
 import { NoArticlesYet } from '../components/NoArticlesYet';
 import { SuggestionCard } from '../components/SuggestionCard';
 import { useArticles } from '../hooks/useArticles';
 import { searchArticles } from '../utils/searchArticles';
+import { ArticleScreen } from './ArticleScreen';
 
 const Shelf = ({ title, articles }) =>
   articles.length > 0 && (
@@ -33,6 +43,9 @@ function Library({ articles }) {
       <Shelf title={t('articles.savedShelf')} articles={articles.filter(({ id }) => marks.get(id)?.saved)} />
       {firstTheme}
       <Deferred>{otherThemes}</Deferred>
+      <Rehearsal>
+        <ArticleScreen route={{ params: { id: articles[0]?.id } }} />
+      </Rehearsal>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks';
 import { KeyboardStickyView } from '../../platform/keyboard';
 import { arrange, panel, size, space, tone } from '../../theme';
 import { ActionButton } from '../controls/ActionButton';
-import { RoundButton } from '../controls/RoundButton';
+import { Touch } from '../controls/Touch';
 import { AppText } from '../layout/AppText';
 import { hideToast, useToast } from './toasts';
 
@@ -34,11 +34,10 @@ export function ToastHost() {
   return (
     <KeyboardStickyView style={[styles.anchor, { bottom: bottom + size.tabBar + space.sm + lift }]}>
       <View role="status" style={styles.toast}>
-        <AppText look="choice" grow style={styles.text}>
-          {toast.text}
-        </AppText>
+        <Touch accessibilityHint={t('common.dismiss')} style={styles.text} onPress={hideToast}>
+          <AppText look="choice">{toast.text}</AppText>
+        </Touch>
         {toast.action && <ActionButton kind="link" label={toast.action.label} onPress={act} />}
-        <RoundButton kind="bare" icon="close" label={t('common.dismiss')} onPress={hideToast} />
       </View>
     </KeyboardStickyView>
   );
@@ -54,5 +53,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: tone.outline,
   },
-  text: { paddingVertical: space.lg },
+  text: { flex: 1, paddingVertical: space.lg },
 });
