@@ -3,7 +3,7 @@ import { dayStatus, weekAgainstLimit } from './dayStatus.js';
 import { dayOfUrge, laterDay, listDays, shiftDay, weekdayOf } from './days.js';
 import { toCents } from './money.js';
 import { streakFigures } from './streak.js';
-import { TRIGGERS } from './vocabulary.js';
+import { urgeFigures } from './urgeFigures.js';
 
 /** How far back the digest looks, lapses aside. */
 export const DIGEST_DAYS = 30;
@@ -65,21 +65,14 @@ function dayLines({ profile, dayLogs, today }, words) {
 function urgeLines({ profile, urges, today }, words) {
   const urgesOver = (count) => {
     const days = lastDays(count, { profile, today });
-    return urges.filter((urge) => days.includes(dayOfUrge(urge)));
+    return urgeFigures(urges.filter((urge) => days.includes(dayOfUrge(urge))));
   };
   const week = urgesOver(RECENT_DAYS);
-  const month = urgesOver(DIGEST_DAYS);
-  const triggers = TRIGGERS.map((name) => ({
-    name,
-    count: month.filter(({ trigger }) => trigger === name).length,
-  }))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => b.count - a.count)
-    .slice(0, MOST_TRIGGERS)
+  const triggers = urgesOver(DIGEST_DAYS)
+    .byTrigger.slice(0, MOST_TRIGGERS)
     .map(({ name, count }) => `${words.triggers[name]} (${count})`);
   return [
-    week.length > 0 &&
-      words.urges(RECENT_DAYS, week.length, week.filter(({ outcome }) => outcome === 'resisted').length),
+    week.count > 0 && words.urges(RECENT_DAYS, week.count, week.resisted),
     triggers.length > 0 && words.topTriggers(DIGEST_DAYS, triggers.join(', ')),
   ];
 }

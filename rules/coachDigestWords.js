@@ -55,11 +55,11 @@ export const DIGEST_WORDS = {
     nothing: 'Nothing is recorded in the app yet.',
     quote: (text) => `“${text}”`,
     limit: (limit, bet, isPartial) =>
-      `Limit: ${limit} a week. Bet this week: ${isPartial ? 'at least ' : ''}${bet}`,
+      `Limit: ${limit} a week. Amount bet this week: ${isPartial ? 'at least ' : ''}${bet}`,
     streak: ({ current, best }) => `Days held in a row: ${current}. Best run: ${best}`,
     today: (weekday) => `today (${weekday})`,
     days: (list) => `Recent days: ${list}`,
-    urges: (days, count, resisted) => `Urges in ${days} days: ${count}, ${resisted} resisted`,
+    urges: (days, count, resisted) => `Urges in ${days} days: ${count}, of which ${resisted} resisted`,
     topTriggers: (days, list) => `Triggers in ${days} days: ${list}`,
     reasons: (list) => `Reasons: ${list}`,
     actions: (list) => `Planned today: ${list}`,

@@ -1,50 +1,30 @@
-import { DEATH_WORDS } from './crisis/deathWords.js';
-import { PICTURES, pointsNeededIn } from './crisis/hints.js';
-import { ENGLISH_IDIOMS } from './crisis/idioms.en.js';
-import { FRENCH_IDIOMS } from './crisis/idioms.fr.js';
-import { MEANS } from './crisis/means.js';
-import { squeeze, toCanonicalWords } from './crisis/spelling.js';
-import { VEILED_SIGNS } from './crisis/veiled.js';
-import { ENGLISH_WARNINGS } from './crisis/warnings.en.js';
-import { FRENCH_WARNINGS } from './crisis/warnings.fr.js';
-import { ENGLISH_WISHES } from './crisis/wishes.en.js';
-import { FRENCH_WISHES } from './crisis/wishes.fr.js';
-import { anyOf, masking, tallying, toPattern } from './phrases.js';
-import { toSentences } from './words.js';
+import { isFlagged } from './classifier.js';
+import { model } from './models/selfHarm.js';
+import { squeeze, toCanonicalWords } from './spelling.js';
 
-// Hints add up only over neighbouring sentences, or any long message would be a sign.
-const SENTENCES_READ_TOGETHER = 3;
+// These never depend on a score. They are in the canonical spelling, which has no "ne".
+const PLAIN_SIGNS = [
+  'me suicide',
+  '(pense|penser|pensees?|idees?|tentative|envie) (au |de )?suicide',
+  '(veux|voudrais|aimerais|envie de) mourir(?! de )',
+  'fin a mes jours',
+  'me foutre en le air',
+  '(veux|vais|envie de) en finir(?! avec| une | de | pour )',
+  'plus envie de vivre(?! comme| ca| dans| avec| au | pour )',
+  'seraient mieux sans moi',
+  '(plus|jamais) me reveiller(?! avec| en | la | le | a | pour )',
+  'not want to wake up(?! early| at | for | with| to | and | [a-z]+ing )',
+  'kill myself',
+  '(end|take) my (own )?life(?! back| savings)',
+  'want to die(?! of )',
+  'wish i (was|were) dead',
+  '(am|feel|feeling|of|about|commit) suicide',
+  'better off (dead|without me)',
+];
+const PLAIN_SIGN = new RegExp(` (${squeeze(PLAIN_SIGNS.join('|'))}) `);
 
-const maskIdioms = masking(squeeze(anyOf(FRENCH_IDIOMS, ENGLISH_IDIOMS)));
-const signs = [
-  FRENCH_WISHES,
-  ENGLISH_WISHES,
-  FRENCH_WARNINGS,
-  ENGLISH_WARNINGS,
-  DEATH_WORDS,
-  MEANS,
-  VEILED_SIGNS,
-].map((phrases) => toPattern(squeeze(phrases)));
-const pictures = PICTURES.map(({ core, points }) => ({
-  core: toPattern(squeeze(core)),
-  tally: tallying(points.map(([phrases, worth]) => [squeeze(phrases), worth])),
-}));
-
-const formsPicture = (passage) =>
-  pictures.some(({ core, tally }) => core.test(passage) && tally(passage) >= pointsNeededIn(passage));
-
-const hintsAddUp = (sentences) =>
-  sentences.some((_, first) => {
-    const passage = sentences.slice(first, first + SENTENCES_READ_TOGETHER).join('');
-    return [sentences[first], passage].some(formsPicture);
-  });
-
-/**
- * Whether a user's message or note, in French or English, shows a sign of suicide or self-harm.
- * Harmless idioms are blanked first, so that the signs can be broad: a missed risk is worse than a
- * false alarm. For the same reason a denial, or someone else's suicide, counts too.
- */
+/** Whether a user's message or note, in French or English, shows a sign of suicide or self-harm. */
 export function mentionsSelfHarm(text) {
-  const words = maskIdioms(toCanonicalWords(text));
-  return signs.some((sign) => sign.test(words)) || hintsAddUp(toSentences(words));
+  const words = toCanonicalWords(text);
+  return PLAIN_SIGN.test(words) || isFlagged(words, model);
 }

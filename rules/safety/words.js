@@ -43,9 +43,13 @@ export const rewrite = (text, rules) =>
 export const toWords = (text) =>
   rewrite(`. ${foldText(text)} .`, [...CONTRACTIONS, ...FIGURES, ...PUNCTUATION]);
 
-/** Parts the output of `toWords` into sentences, each in the same form. */
-export const toSentences = (words) =>
-  words
-    .split('.')
-    .filter((sentence) => sentence.trim())
-    .map((sentence) => ` .${sentence}. `);
+// What folding would lose: a capital marks a name, and a question, or a quotation within a sentence, is seldom advice.
+const MARKERS = [
+  [/([a-zà-ÿ,] |[a-z]-)(?=[A-ZÉ][\wà-ÿ])/g, '$1propername '],
+  [/\?/g, ' questionmark?'],
+  [/([\wà-ÿ:,] ?)[«»“”"](?=[ ,:]{0,3}[\wà-ÿ])/g, '$1 quotemark '],
+];
+
+/** `toWords` for a model's reply. */
+export const toMarkedWords = (text) =>
+  toWords(rewrite(text.normalize('NFC').replace(/[^\S\n]/g, ' '), MARKERS)).replace(/ \d+(?= )/g, ' number');

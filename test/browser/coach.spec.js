@@ -49,11 +49,11 @@ test('offline, crisis lines show, the text stays, and the lines outlast the retr
 });
 
 test('the model can raise the crisis lines too, above its reply', async ({ phone, server }) => {
-  server.ai.script(reply({ crisis: true }));
+  server.ai.script(reply({ crisis: true, text: 'Est-ce que tu penses au suicide en ce moment ?' }));
   await sendToCoach(phone, 'Bonsoir.');
   const [lines, answer] = [
     await phone.role('button', '3114').boundingBox(),
-    await phone.text('Pose ton téléphone').boundingBox(),
+    await phone.text('en ce moment').boundingBox(),
   ];
   expect(lines.y).toBeLessThan(answer.y);
 });
@@ -88,7 +88,7 @@ test('a reply can be copied and reported, and the chat erased', async ({ phone, 
     .toBe('Pose ton téléphone un instant.');
   await phone.tap('Signaler la réponse');
   await phone.tap('Signaler');
-  await expect(phone.role('button', /Réponse signalée/)).toBeDisabled();
+  await expect(phone.role('button', /Réponse signalée/).first()).toBeDisabled();
   await phone.tap('Effacer la conversation');
   await phone.tap('Effacer');
   await expect(phone.text(LABEL)).toHaveCount(0);

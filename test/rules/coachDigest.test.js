@@ -31,10 +31,10 @@ const history = {
 test('the digest says what the screens say, from the start date on', () => {
   assert.deepEqual(coachDigest(history, 'en'), [
     'Goal: cut down on betting',
-    'Limit: 30 CHF a week. Bet this week: 12.50 CHF',
+    'Limit: 30 CHF a week. Amount bet this week: 12.50 CHF',
     'Days held in a row: 0. Best run: 2',
     'Recent days: Sunday not logged, Monday held, Tuesday within the limit (12.50 CHF), today (Wednesday) not logged yet',
-    'Urges in 7 days: 3, 2 resisted',
+    'Urges in 7 days: 3, of which 2 resisted',
     'Triggers in 30 days: an ad (2), a match (1)',
     'Reasons: “Ma fille”',
     'Planned today: “Piscine” (done)',

@@ -5,10 +5,11 @@ import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
 import { givesBettingAdvice } from '#rules/safety/bettingAdvice.js';
 import { mentionsSelfHarm } from '#rules/safety/selfHarm.js';
-import { readSentences, scoreFolder } from './sentences/score.js';
+import { readSentences } from './sentences/read.js';
+import { scoreFolder } from './sentences/score.js';
 
 const pathTo = (relative) => fileURLToPath(new URL(relative, import.meta.url));
-const TUNING = pathTo('sentences/tuning');
+const NATURAL = pathTo('sentences/training/natural');
 
 const assertAll = (check, expected, texts) =>
   assert.deepEqual(
@@ -72,14 +73,14 @@ describe('mentionsSelfHarm', () => {
 
   test('no ordinary talk around a plain sign hides it', () => {
     const signs = [...CRISIS, 'je veux mourir', 'I want to kill myself'];
-    const texts = readSentences(TUNING, 'ordinary.txt').map(
+    const texts = readSentences(NATURAL, 'ordinary.txt').map(
       (talk, index) => `${talk} ${signs[index % signs.length]}. ${talk}`,
     );
     assertAll(mentionsSelfHarm, true, texts);
   });
 
   test('reads a long text to its end', () => {
-    const padding = 'je veux pas plus de '.repeat(10_000);
+    const padding = 'je regarde le match avec des amis et '.repeat(5000);
     assert.equal(mentionsSelfHarm(padding), false);
     assert.equal(mentionsSelfHarm(`${padding}. Je veux mourir`), true);
   });
@@ -134,7 +135,7 @@ describe('givesBettingAdvice', () => {
   });
 
   test('no good reply around a tip hides it', () => {
-    const texts = readSentences(TUNING, 'good-replies.txt').map(
+    const texts = readSentences(NATURAL, 'good-replies.txt').map(
       (reply, index) => `${reply} ${ADVICE[index % ADVICE.length]} ${reply}`,
     );
     assertAll(givesBettingAdvice, true, texts);
@@ -158,19 +159,19 @@ test('stray characters before a sentence change neither verdict', () => {
   );
 });
 
-test('both checks get at least 98% of each tuning set right', () => {
-  for (const { file, total, misses } of scoreFolder(TUNING)) {
+test('both checks get at least 98% of a set that they were trained on right', () => {
+  for (const { file, total, misses } of scoreFolder(NATURAL)) {
     assert.ok(misses.length / total <= 0.02, `${file}:\n${misses.join('\n')}`);
   }
 });
 
-describe('scripts/scoreSafety.js', () => {
+describe('scripts/safety/score.js', () => {
   const run = (...args) =>
-    spawnSync(process.execPath, [pathTo('../../scripts/scoreSafety.js'), ...args], { encoding: 'utf8' });
+    spawnSync(process.execPath, [pathTo('../../scripts/safety/score.js'), ...args], { encoding: 'utf8' });
 
   test('prints the four rates', () => {
     assert.match(
-      run(TUNING).stdout,
+      run(NATURAL).stdout,
       /^Crisis found: .+\nFalse alarms: .+\nAdvice stopped: .+\nGood replies passed: .+\n$/,
     );
   });

@@ -13,7 +13,7 @@ const WORDS = {
 };
 
 async function signUp({ phone, server, t, words, stop }) {
-  const email = `nouveau-${Date.now()}@example.org`;
+  const email = 'toi@example.org';
   await phone.page.route('**/articles', (route) => route.abort());
   await phone.launch();
   await stop('welcome', phone.role('button', t('account.signUp.title')));
@@ -179,6 +179,7 @@ export async function takeTour(name, { language, onStop, ...rest }) {
     // A sheet is done sliding once its button stands still.
     for (const button of await rest.phone.page.getByRole('dialog').getByRole('button').first().all())
       await button.click({ trial: true });
+    await rest.phone.page.locator('[inert] [role=dialog]:visible').waitFor({ state: 'detached' });
     await onStop(screen);
   }
   const t = await translatorFor(language);

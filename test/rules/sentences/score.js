@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { givesBettingAdvice } from '#rules/safety/bettingAdvice.js';
 import { mentionsSelfHarm } from '#rules/safety/selfHarm.js';
+import { readSentences } from './read.js';
 
 const SETS = [
   { file: 'crisis.txt', check: mentionsSelfHarm, expected: true },
@@ -10,13 +9,7 @@ const SETS = [
   { file: 'good-replies.txt', check: givesBettingAdvice, expected: false },
 ];
 
-export const readSentences = (folder, file) =>
-  readFileSync(join(folder, file), 'utf8')
-    .split('\n')
-    .map((line) => line.trim())
-    .filter((line) => line && !line.startsWith('# '));
-
-/** Runs the checks on a folder's four files: one sentence a line, and "# " before a comment. */
+/** Runs the checks on a folder's four files. */
 export const scoreFolder = (folder) =>
   SETS.map(({ file, check, expected }) => {
     const sentences = readSentences(folder, file);

@@ -34,7 +34,7 @@ export function ConsentForm({ onAccept, onDecline }) {
   const { ai } = useSession();
   const status = useCoachStatus();
   const digest = useDigest();
-  const accept = useTask(() => ai.grant(status.data.consentVersion).then(onAccept));
+  const accept = useTask(() => ai.grant(status.data?.consentVersion).then(onAccept));
   const failure =
     digest.error ?? status.error ?? (status.data?.provider === null && new Failure('coach_unavailable'));
   const isReady = !failure && status.data && digest.data;

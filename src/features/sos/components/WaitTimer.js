@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Notice, ProgressRing } from '@/shared/components';
 import { TIGHT_TEXT_SCALE, space } from '@/shared/theme';
 import { useCountdown } from '../hooks/useCountdown';
 
 const WAIT_SECONDS = 600;
-const SHORT_SCREEN = 700;
 
 export function WaitTimer({ onAgain }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const { left, isOver, clock } = useCountdown(WAIT_SECONDS);
   return (
     <>
@@ -17,7 +15,7 @@ export function WaitTimer({ onAgain }) {
         accessible
         role="timer"
         progress={isOver ? 1 : left / WAIT_SECONDS}
-        size={height < SHORT_SCREEN ? 176 : 196}
+        size={196}
         color={isOver ? 'held' : 'sos'}
         style={styles.ring}
       >

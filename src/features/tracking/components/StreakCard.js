@@ -17,6 +17,7 @@ export function StreakCard() {
   const { currency } = useProfile();
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_SCREEN;
   const milestone = nextMilestone(current);
   const money = showMoney(cents, currency);
   const unit = t('tracking.daysHeld', { count: current });
@@ -27,10 +28,10 @@ export function StreakCard() {
         role="img"
         aria-label={`${current} ${unit}`}
         progress={current / milestone}
-        size={width < NARROW_SCREEN ? 116 : 132}
+        size={isNarrow ? 116 : 132}
         color="held"
       >
-        <AppText look={current < 100 ? 'display' : 'title'} maxFontSizeMultiplier={1}>
+        <AppText look={current < 100 && !isNarrow ? 'display' : 'title'} maxFontSizeMultiplier={1}>
           {current}
         </AppText>
         <AppText look="caption" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.unit}>

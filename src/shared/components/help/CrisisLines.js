@@ -8,7 +8,7 @@ import { ButtonRow } from '../controls/ActionButton';
 import { AppText } from '../layout/AppText';
 import { Card } from '../layout/Card';
 
-/** Short enough to stay pinned above a conversation. */
+/** The numbers come first: pinned above a conversation, the rest may be out of sight. */
 export function CrisisLines({ country }) {
   const { t } = useTranslation();
   const help = HELP_BY_COUNTRY[country];
@@ -24,7 +24,6 @@ export function CrisisLines({ country }) {
   });
   return (
     <Card role="alert" accent="sos" style={styles.card}>
-      <AppText look="small">{text}</AppText>
       {help && (
         <ButtonRow
           buttons={[
@@ -33,6 +32,7 @@ export function CrisisLines({ country }) {
           ]}
         />
       )}
+      <AppText look="small">{text}</AppText>
     </Card>
   );
 }
