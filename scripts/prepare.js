@@ -5,4 +5,7 @@ const isCheckoutInstall =
   ['install', 'ci'].includes(process.env.npm_command) &&
   process.env.npm_config_local_prefix === process.cwd();
 
-if (!isCheckoutInstall) await exportWeb('dist/web');
+if (!isCheckoutInstall) {
+  await import('./install.js');
+  await exportWeb('dist/web');
+}

@@ -27,7 +27,7 @@ export const answerFormat = (name, properties) => ({
 });
 
 /** Drops the unfinished sentence at the end of a text that was cut. */
-export const wholeSentences = (text) => /^[^]*(?:[.!?…](?=\s|$)|\n)/.exec(text)?.[0] ?? '';
+const wholeSentences = (text) => /^[^]*(?:[.!?…](?=\s|$)|\n)/.exec(text)?.[0] ?? '';
 
 export const asPlainText = (text) =>
   text

@@ -15,7 +15,7 @@ export function legalRoutes() {
       res.sendFile(`${page}.${language}.html`, { root: PAGES_FOLDER });
     });
   }
-  return router;
+  return router.use('/legal', express.static(PAGES_FOLDER, { redirect: false }));
 }
 
 /** The app's web build. A file named after its content never changes; any other is asked for again. */

@@ -6,9 +6,10 @@ const STATUS_KEY = ['coachStatus'];
 export function createAiAccess({ values, request, queryClient, sync, chat }) {
   let callsUnderWay = new AbortController();
 
-  async function setConsent(granted) {
+  async function setConsent({ aiConsent: granted, aiConsentAt }) {
     const wasGranted = values.get('aiConsent');
     await values.set('aiConsent', granted);
+    if (granted) await values.set('lastGrantAt', aiConsentAt);
     if (wasGranted && !granted && (await chat.load()).length > 0) await values.set('chatOnlyHere', true);
   }
 
@@ -20,8 +21,14 @@ export function createAiAccess({ values, request, queryClient, sync, chat }) {
     statusQuery: {
       queryKey: STATUS_KEY,
       async queryFn({ signal }) {
-        const status = await request('GET', '/coach/status', { signal });
-        await setConsent(status.aiConsent);
+        const readStatus = () => request('GET', '/coach/status', { signal });
+        let status = await readStatus();
+        // A grant that this device saw end has come back with a restored backup.
+        if (status.aiConsent && !values.get('aiConsent') && status.aiConsentAt <= values.get('lastGrantAt')) {
+          await values.set('withdrawalOwed', true);
+          status = await readStatus();
+        }
+        await setConsent(status);
         return status;
       },
     },
@@ -34,7 +41,7 @@ export function createAiAccess({ values, request, queryClient, sync, chat }) {
           signal: callsUnderWay.signal,
         });
         queryClient.cancelQueries({ queryKey: STATUS_KEY });
-        await setConsent(granted.aiConsent);
+        await setConsent(granted);
       } finally {
         refreshStatus();
       }
@@ -43,7 +50,7 @@ export function createAiAccess({ values, request, queryClient, sync, chat }) {
     async withdraw() {
       callsUnderWay.abort();
       callsUnderWay = new AbortController();
-      const saved = Promise.all([values.set('withdrawalOwed', true), setConsent(false)]);
+      const saved = Promise.all([values.set('withdrawalOwed', true), setConsent({ aiConsent: false })]);
       // Drops a status that was asked before the withdrawal, and its consent version.
       queryClient.resetQueries({ queryKey: STATUS_KEY });
       sync.run();

@@ -3,8 +3,7 @@ import { spawnSync } from 'node:child_process';
 import { describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
-import { givesBettingAdvice } from '#rules/safety/bettingAdvice.js';
-import { mentionsSelfHarm } from '#rules/safety/selfHarm.js';
+import { givesBettingAdvice, mentionsSelfHarm } from '#rules/index.js';
 import { readSentences } from './sentences/read.js';
 import { scoreFolder } from './sentences/score.js';
 

@@ -59,3 +59,21 @@ test('a chat erased offline does not come back from the server', async (t) => {
   assert.deepEqual([await phone.chat.load(), await chatOnServer(phone)], [[], []]);
   assert.ok(![...phone.storage.items.values()].join().includes('Le match'));
 });
+
+test('a withdrawn grant that comes back with a backup is withdrawn again', async (t) => {
+  const phone = await consentingDevice(t);
+  const { userId } = phone.login;
+  const { rows: backup } = await server.db.query('SELECT * FROM ai_consents WHERE user_id = $1', [userId]);
+  await phone.ai.withdraw();
+  await phone.sync.run();
+  await server.db.query('DELETE FROM ai_consents WHERE user_id = $1', [userId]);
+  await server.db.query(
+    'INSERT INTO ai_consents SELECT * FROM json_populate_record(NULL::ai_consents, $1)',
+    backup,
+  );
+  const isGranted = async () => (await phone.login.request('GET', '/coach/status')).body.aiConsent;
+
+  assert.equal(await isGranted(), true);
+  await refreshStatus(phone);
+  assert.deepEqual([phone.values.get('aiConsent'), await isGranted()], [false, false]);
+});

@@ -2,7 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { usePreferences } from '../preferences';
 import { createHttpClient } from './httpClient';
 
-export { Failure, isUnreachable } from './failure';
+export { Failure } from './failure';
 
 export const server = {
   // Empty in the web build, which shares its origin with the API.

@@ -2,7 +2,6 @@ export { ActionButton, ButtonRow } from './controls/ActionButton';
 export { AmountField } from './controls/AmountField';
 export { CheckRow } from './controls/CheckRow';
 export { ChoiceGroup } from './controls/ChoiceGroup';
-export { Field } from './controls/Field';
 export { LegalLinks } from './controls/LegalLinks';
 export { LinkRow } from './controls/LinkRow';
 export { PeriodPicker } from './controls/PeriodPicker';
