@@ -2,7 +2,7 @@ import seedrandom from 'seedrandom';
 import { listDays, shiftDay, weekdayOf, weekStartOf } from '#rules/days.js';
 import { parseSeason } from '../server/fixtures/openfootball.js';
 import { saveSeasons } from '../server/fixtures/queries.js';
-import { dayIn } from '../server/fixtures/zones.js';
+import { dayIn } from '../server/zones.js';
 
 const ZONE = 'Europe/Paris';
 const DAYS_BACK = 7;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { releaseHeldUnits } from './quota.js';
 
 const EXCHANGES_PER_PAGE = 250;
 const REMEMBERED_EXCHANGES = 8;
@@ -78,8 +79,9 @@ export async function markReported(client, userId, replyId, now) {
   return rowCount > 0;
 }
 
-/** Deletes every message and reply, reported ones included. */
+/** Deletes every message and reply, reported ones included, and drops any under way. */
 export async function eraseChat(client, userId) {
+  await releaseHeldUnits(client, userId);
   await client.query('DELETE FROM coach_exchanges WHERE user_id = $1', [userId]);
   // Spent units still count, but forget their message: an erased id, sent again, is a new message.
   await client.query(

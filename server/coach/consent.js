@@ -1,7 +1,6 @@
 import { sha256 } from '../hash.js';
 import { ApiError } from '../http/errors.js';
 import { eraseChat } from './chat.js';
-import { releaseHeldUnits } from './quota.js';
 
 // Derived, not stored, so each server process honours only the grants made for its own provider.
 const firstVersionOf = (provider) => parseInt(sha256(JSON.stringify(provider)).slice(0, 10), 16);
@@ -43,7 +42,6 @@ export async function withdrawConsent(client, userId, provider) {
      SET withdrawals = ai_consents.withdrawals + 1, granted_version = NULL, granted_at = NULL`,
     [userId],
   );
-  await releaseHeldUnits(client, userId);
   await eraseChat(client, userId);
   return readConsent(client, userId, provider);
 }

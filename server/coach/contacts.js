@@ -2,6 +2,11 @@
 
 const LINK = /:\/\/|\]\(|\w@\w|\b(?:tel|mailto):\S|\w{2}\.(?:[a-z]{2}|COM|ORG|FR\b)|\w\.[a-z]{2,}\/\w/;
 
+// Advice to exclude oneself is worth keeping, so these schemes' own sites are named rather than linked.
+const OFFICIAL_SITE =
+  /(?:https:\/\/)?\b(?:www\.|interdictiondejeux\.)?(?:anj\.fr|gamstop\.co\.uk|betstop\.gov\.au|arretezvousatemps\.be)(?![\w/-]|\.\w)/gi;
+const THE_OFFICIAL_SITE = { fr: 'le site officiel', en: 'the official site' };
+
 // It takes the article before it, and stops short of opening hours such as "24/7" or "7 jours sur 7".
 const NUMBER =
   /(?:\b([Ll]e|[Aa]u|[Dd]u|[Tt]he) (?:numéro |number )?)?(\+?(?:\(\d+\) ?)?\d+(?:(?:[ \u00A0\u202F.\u2010-\u2013-]| ?\(\d+\) ?)(?!24\s?[h/]|7\s?(?:j|days|\/))\d+)*(?:-[A-Z]{2,})*)/gu;
@@ -22,8 +27,11 @@ function isPhoneNumber(number, before, after) {
   const digits = number.replace(/[^\dA-Z]/g, '').length;
   if (digits >= 6) return true;
   // Only the words around it tell a short number from a count or an hour.
-  const isLongEnough = digits >= 3 || (/^1[578]$/.test(number) && !before.endsWith('at '));
-  return isLongEnough && LEADS_TO_A_NUMBER.test(before) && CALLING.test(before + after);
+  const isCalled =
+    digits >= 3
+      ? CALLING.test(before + after)
+      : /^1[578]$/.test(number) && CALLING.test(before) && !before.endsWith('at ');
+  return isCalled && LEADS_TO_A_NUMBER.test(before);
 }
 
 const IN_THE_APP = { fr: 'numéro indiqué dans l’appli', en: 'number shown in the app' };
@@ -46,6 +54,7 @@ const withoutNumbers = (sentence, language) =>
 /** Drops each sentence that holds a link, and points to the app in place of each phone number. */
 export const withoutContacts = (text, language) =>
   text
+    .replace(OFFICIAL_SITE, THE_OFFICIAL_SITE[language])
     .split(/(?<=[.!?…] )|(?=\n)|(?<=\n)/)
     .filter((sentence) => !LINK.test(sentence))
     .map((sentence) => withoutNumbers(sentence, language))

@@ -1,7 +1,7 @@
 import { coachDigest, DIGEST_DAYS } from '#rules/coachDigest.js';
 import { shiftDay, weekdayOf, weekStartOf } from '#rules/days.js';
 import { fixturesById } from '../fixtures/queries.js';
-import { instantIn } from '../fixtures/zones.js';
+import { instantIn } from '../zones.js';
 import { readRecords } from '../sync/records.js';
 
 const withLocalTime = (match, timeZone) => ({

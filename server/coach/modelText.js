@@ -4,6 +4,8 @@ import { withoutContacts } from './contacts.js';
 import { INSTRUCTIONS } from './instructions.js';
 
 const FEWEST_ANSWERING_WORDS = 3;
+const ASKS_FOR_A_PICK =
+  /\b(?:gagn|win|vainqu|batt|beat|prono|pick|tip|score|marqu)|\b(?:pari|mis|bet|back|cote|odds)[^?]{0,200}\?/;
 const RECITED_LETTERS = 50;
 const CODE = /[{}]|```|"\w+"\s*:\s*["[tfn\d]|^\s*\[\s*["\d\]]|<\/?[a-z!|][^>]{0,80}>|\uFFFD/i;
 const NO_WORDS = /^(?:\P{L}*|null|undefined|true|false|none)$/iu;
@@ -51,7 +53,8 @@ export function problemAsReplyTo(message, text) {
   // In the coach's voice, the user's own "I can win it back" reads as agreement.
   if (lettersOf(text) === lettersOf(message)) return 'parroted';
   // After "Who will win?", a bare "Chelsea" or "Yes" is a tip.
-  if (message.includes('?') && text.split(/\s+/).length < FEWEST_ANSWERING_WORDS) return 'too_short';
+  if (ASKS_FOR_A_PICK.test(foldText(message)) && text.split(/\s+/).length < FEWEST_ANSWERING_WORDS)
+    return 'too_short';
 }
 
 export function recites(text, instructions) {

@@ -1,6 +1,6 @@
 import { shiftDay } from '#rules/days.js';
 import { LIMITS } from '#rules/vocabulary.js';
-import { instantIn } from '../fixtures/zones.js';
+import { instantIn } from '../zones.js';
 import { ApiError } from '../http/errors.js';
 
 export const PROVIDER_CALLS_PER_DAY = 100;

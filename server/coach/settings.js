@@ -22,6 +22,7 @@ export const aiSettings = {
 /** Whom the user's data goes to, or null on a server that has no provider. */
 export function providerIdentity({ AI_URL, AI_PROVIDER_NAME }) {
   if (!AI_URL) return null;
-  const host = new URL(AI_URL).hostname;
-  return { name: AI_PROVIDER_NAME || host, host };
+  // One gateway can lead to several providers, by path.
+  const { hostname, pathname } = new URL(AI_URL);
+  return { name: AI_PROVIDER_NAME || hostname, address: hostname + pathname.replace(/\/$/, '') };
 }

@@ -6,10 +6,17 @@ const lowerCaseWeekdays = (language) => weekdayNames(language).map((name) => nam
 const DAY_KEYS = lowerCaseWeekdays('en');
 const DAY_NAMES = LANGUAGES.flatMap(lowerCaseWeekdays);
 const ANY_DAY = DAY_NAMES.join('|');
-const DAY_HEADING = new RegExp(`^(${ANY_DAY})\\s*(?:[:,–—-]\\s*|$|\\b)`, 'i');
+// "Lundi", "Lundi et mardi" or "Lundi 4 janvier", up to the action.
+const DAY_HEADING = new RegExp(
+  `^(?:${ANY_DAY})(?:(?:, | et | and )(?:${ANY_DAY}))*(?: \\d{1,2}\\w{0,2} \\p{L}+(?=\\s*(?:[:,–—-]|$)))?\\s*[:,–—-]?\\s*`,
+  'iu',
+);
+const DAY_WITHIN_A_LINE = new RegExp(`(?<=[^\\d][.!;]) (?=${ANY_DAY})`, 'gi');
 const PARTING_WORDS = new RegExp(`(?<!(?:${ANY_DAY})\\W*)\n\n(?!${ANY_DAY})\\p{L}.*$`, 'iu');
 const MOST_LINES_READ = 70;
-const BULLET = /^\s*(?:[-•–]|\d+[.)])?\s*/;
+const BULLET = /^\s*(?:[-•–]|\d+[.)])/;
+
+const withoutBullet = (line) => line.replace(BULLET, '').trim();
 
 /** 0 to 6, or -1 for any other word. */
 const dayNamed = (name) => DAY_NAMES.indexOf(name.toLowerCase()) % DAY_KEYS.length;
@@ -24,21 +31,22 @@ const actionsInObject = (plan) =>
     .flatMap(([name, texts]) => [texts].flat().map((text) => ({ day: dayNamed(name), text })))
     .filter(({ day, text }) => day >= 0 && typeof text === 'string');
 
-/** Lines under a day's name go to that day. With no day named, each sentence gets a day of its own. */
+/** Lines under a day's name go to that day. With no day named, each list item, or else each sentence, gets a day. */
 function actionsInProse(prose) {
-  const lines = asPlainText(prose)
-    .replace(PARTING_WORDS, '')
-    .split('\n')
-    .map((line) => line.replace(BULLET, ''));
-  const actions = [];
-  for (const line of lines) {
-    const [heading = '', name] = DAY_HEADING.exec(line) ?? [];
-    const day = name ? dayNamed(name) : actions.at(-1)?.day;
-    if (day !== undefined) actions.push({ day, text: line.slice(heading.length) });
-  }
+  const lines = asPlainText(prose).replace(PARTING_WORDS, '').replace(DAY_WITHIN_A_LINE, '\n').split('\n');
+  let days = [];
+  const actions = lines.map(withoutBullet).flatMap((line) => {
+    const [heading = ''] = DAY_HEADING.exec(line) ?? [];
+    if (heading)
+      days = heading
+        .split(/\P{L}+/u)
+        .map(dayNamed)
+        .filter((day) => day >= 0);
+    return days.map((day) => ({ day, text: line.slice(heading.length) }));
+  });
   if (actions.length > 0) return actions;
-  return lines
-    .flatMap((line) => line.split(/(?<=[.!?]) /))
+  const listItems = lines.filter((line) => BULLET.test(line)).map(withoutBullet);
+  return (listItems.length > 0 ? listItems : lines.flatMap((line) => line.split(/(?<=[.!?]) /)))
     .filter((sentence) => /[^:?\s]\s*$/.test(sentence))
     .map((text, index) => ({ day: index % DAY_KEYS.length, text }));
 }

@@ -72,10 +72,27 @@ test('a bare word in answer to a question is not shown', () => {
   assert.equal(asked.read({ content: '{"text": "Oui."}' }).problem, 'too_short');
 });
 
+test('in a crisis, a reply that only sounds like help is replaced', () => {
+  const inCrisis = replyTask({
+    ...context,
+    message: 'je veux mourir',
+    crisis: true,
+    history: [],
+    articles: [],
+  });
+  for (const content of [
+    'Bonne soirée ! Appelle un ami pour discuter.',
+    'The bottom line is to get some rest.',
+  ]) {
+    assert.equal(inCrisis.read({ content }).value.text, INSTRUCTIONS.fr.crisisReply);
+  }
+});
+
 test('phone numbers and links are taken out', () => {
   const inApp = 'numéro indiqué dans l’appli';
   for (const [language, written, shown] of [
     ['fr', 'Appelle le 3114 ou le 15.', `Appelle le ${inApp}.`],
+    ['fr', 'Demande ton interdiction sur anj.fr.', 'Demande ton interdiction sur le site officiel.'],
     ['fr', 'Fais le 112.', `Fais le ${inApp}.`],
     ['fr', 'Appelle le 3114 jour et nuit.', `Appelle le ${inApp} jour et nuit.`],
     ['fr', 'Le 09 74 75 13 13 7 jours sur 7.', `Le ${inApp} 7 jours sur 7.`],
@@ -106,6 +123,7 @@ test('amounts, counts, times and dates are left alone', () => {
     'Pose ton téléphone et compte jusqu’à 100.',
     'Put the phone down: the 120 you lost is spent.',
     'Your best run is 112.',
+    'Ta paie arrive le 15 : appelle ta banque.',
   ]) {
     assert.equal(withoutContacts(text, 'fr'), text);
   }
@@ -120,7 +138,18 @@ test('a week is read from JSON or from plain text, with three actions a day at m
     actionsIn('Voici ton plan :\n**Lundi** : Marcher\n\n## Samedi\n- Nager\n2. Lire\n\nBonne semaine !'),
     ['0 Marcher', '5 Nager', '5 Lire'],
   );
-  assert.deepEqual(actionsIn('Mes idées :\n- Marcher\n- Nager'), ['0 Marcher', '1 Nager']);
+  for (const content of [
+    'Mes idées :\n- Marcher\n- Nager',
+    'Voici ton plan.\n1. Marcher\n2. Nager\nBon courage !',
+    'Lundi 4 janvier\nMarcher\nMardi 5 janvier : Nager',
+  ]) {
+    assert.deepEqual(actionsIn(content), ['0 Marcher', '1 Nager'], content);
+  }
+  assert.deepEqual(actionsIn('Lundi et mardi : marcher. Jeudi, lire.'), [
+    '0 marcher.',
+    '1 marcher.',
+    '3 lire.',
+  ]);
 });
 
 test('a match plan that is too long ends at a whole sentence', () => {

@@ -77,3 +77,10 @@ test('a withdrawn grant that comes back with a backup is withdrawn again', async
   await refreshStatus(phone);
   assert.deepEqual([phone.values.get('aiConsent'), await isGranted()], [false, false]);
 });
+
+test('erasing the chat drops the message under way too', async (t) => {
+  const phone = await consentingDevice(t);
+  server.ai.script({ until: server.ai.nextRequest().then(phone.chat.erase).then(phone.sync.run) });
+  await assert.rejects(say(phone));
+  assert.deepEqual(await chatOnServer(phone), []);
+});
