@@ -87,7 +87,11 @@ export function RootStack() {
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
-      <Deferred>{stage === 'tracking' && <WarmUp />}</Deferred>
+      {stage === 'tracking' && (
+        <Deferred>
+          <WarmUp />
+        </Deferred>
+      )}
     </NavigationContainer>
   );
 }

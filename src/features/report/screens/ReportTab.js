@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { daysBetween, laterDay, shiftDay, weekStartOf } from '#rules/days.js';
@@ -41,7 +42,10 @@ export function ReportTab({ route, navigation }) {
     ? Math.min(route.params?.weeksBack ?? 0, daysBetween(firstWeek, laterDay(firstWeek, thisWeek)) / 7)
     : 0;
   const weekStart = shiftDay(thisWeek, -7 * weeksBack);
-  const history = useHistory(weekStart);
+  // Behind another tab, the report lets that tab show a save first.
+  const latest = useHistory(weekStart);
+  const lagging = useDeferredValue(latest);
+  const history = useIsFocused() ? latest : lagging;
   const report = useMemo(() => weekReport(history, weekStart), [history, weekStart]);
   const found = takeaways(report, { hasCoach: isPro });
   const step = (weeks) => () => navigation.setParams({ weeksBack: weeksBack + weeks });
