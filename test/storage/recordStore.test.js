@@ -57,6 +57,14 @@ test('a chunk cut short is set aside, the others stand, and synced entries come 
   assert.ok([...phone.storage.items].some(([name, text]) => name.includes('/damaged/') && text === cutShort));
 });
 
+test('a cursor cut short does not jam sync', async (t) => {
+  const [phone] = await twoDevices(t);
+  await phone.records.write(dayLog(heldOn(june(1))));
+  phone.storage.items.set(`${phone.login.userId}/cursor`, '12.3f');
+  const reopened = await relaunch(t, phone);
+  assert.deepEqual([await reopened.sync.run(), waitingOn(reopened)], [null, []]);
+});
+
 test('a full disk fails the save by name, changes nothing, and holds up no later save', async (t) => {
   const [phone] = await twoDevices(t);
   await phone.records.write(dayLog(heldOn(june(1))));

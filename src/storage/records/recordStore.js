@@ -65,7 +65,12 @@ export async function openRecordStore({ disk, now, newId }) {
       let answer;
       do {
         const sent = unsent().slice(0, LIMITS.changesPerSync);
-        answer = await send({ cursor, changes: sent.map(toChange) });
+        const changes = sent.map(toChange);
+        answer = await send({ cursor, changes }).catch((failure) => {
+          // A cursor damaged on disk would be refused for ever.
+          if (!failure.body?.fields?.cursor) throw failure;
+          return send({ cursor: null, changes });
+        });
         await inTurn(() => table.put(reconcile(table, sent, answer)));
         if (answer.cursor !== cursor) await disk.write([['cursor', answer.cursor]]);
         cursor = answer.cursor;

@@ -11,12 +11,16 @@ export async function enterMailedCode(phone, server, email) {
     .fill(server.mailbox.lastCode(email.trim().toLowerCase()).replace(/^.../, '$& '));
 }
 
+export async function agreeAndCreate(phone) {
+  for (const box of [/18/, /J’accepte/]) await phone.role('checkbox', box).click();
+  await phone.tap('Créer mon compte');
+}
+
 export async function signUp(phone, server, email = `${crypto.randomUUID()}@example.org`) {
   await phone.launch();
   await phone.tap('Créer un compte');
   await enterMailedCode(phone, server, email);
-  for (const box of [/18/, /J’accepte/]) await phone.role('checkbox', box).click();
-  await phone.tap('Créer mon compte');
+  await agreeAndCreate(phone);
   return { email, password: 'un autre jour' };
 }
 

@@ -13,6 +13,6 @@ const SETS = [
 export const scoreFolder = (folder) =>
   SETS.map(({ file, check, expected }) => {
     const sentences = readSentences(folder, file);
-    if (sentences.length === 0) throw new Error(`${join(folder, file)} holds no sentence`);
+    if (sentences.length === 0) throw new Error(`${file} holds no sentence`);
     return { file, total: sentences.length, misses: sentences.filter((text) => check(text) !== expected) };
   });

@@ -8,6 +8,7 @@ import {
   ButtonRow,
   Card,
   CoachButton,
+  Deferred,
   FigureRow,
   HelpLines,
   Page,
@@ -47,26 +48,28 @@ export function AfterLapseScreen({ route }) {
           <FigureRow figures={standing} />
         </Section>
       )}
-      <Card accent="info" label={t('tracking.lapse.stepTitle')}>
-        <AppText>{t('tracking.lapse.step')}</AppText>
-        {selfExclusion && (
-          <ButtonRow
-            buttons={[
-              { icon: 'link', label: t('tracking.lapse.exclude'), onPress: () => openLink(selfExclusion) },
-            ]}
-          />
-        )}
-      </Card>
-      <Section title={t('tracking.lapse.talk')}>
-        <HelpLines country={country} kinds={['gambling']} />
-      </Section>
-      <ActionButton
-        kind="outline"
-        icon="book"
-        label={t('tracking.lapse.read')}
-        onPress={() => openScreen('Article', { id: 'after-a-lapse' })}
-      />
-      <CoachButton topic="lapse" isPro={isPro} />
+      <Deferred>
+        <Card accent="info" label={t('tracking.lapse.stepTitle')}>
+          <AppText>{t('tracking.lapse.step')}</AppText>
+          {selfExclusion && (
+            <ButtonRow
+              buttons={[
+                { icon: 'link', label: t('tracking.lapse.exclude'), onPress: () => openLink(selfExclusion) },
+              ]}
+            />
+          )}
+        </Card>
+        <Section title={t('tracking.lapse.talk')}>
+          <HelpLines country={country} kinds={['gambling']} />
+        </Section>
+        <ActionButton
+          kind="outline"
+          icon="book"
+          label={t('tracking.lapse.read')}
+          onPress={() => openScreen('Article', { id: 'after-a-lapse' })}
+        />
+        <CoachButton topic="lapse" isPro={isPro} />
+      </Deferred>
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import {
   AppText,
   ButtonRow,
   Card,
+  Deferred,
   Page,
   Section,
   StatusView,
@@ -56,25 +57,27 @@ export function CatchUpScreen() {
           />
         </Card>
       )}
-      <Section title={t('tracking.catchUp.oneByOne')}>
-        {days
-          .slice(-SHOWN_AT_ONCE)
-          .reverse()
-          .map((day) => (
-            <Card key={day} label={showDay(day, 'long')}>
-              <HeldWithMood prompt={t('tracking.catchUp.dayPrompt')} onMood={(mood) => hold(day, mood)} />
-              <ButtonRow
-                buttons={[
-                  {
-                    label: t('terms.outcome.bet'),
-                    onPress: () => openSheet('CheckIn', { day, didBet: true }),
-                  },
-                ]}
-              />
-            </Card>
-          ))}
-      </Section>
-      <ActionButton kind="link" label={t('tracking.catchUp.skip')} onPress={skip} />
+      <Deferred>
+        <Section title={t('tracking.catchUp.oneByOne')}>
+          {days
+            .slice(-SHOWN_AT_ONCE)
+            .reverse()
+            .map((day) => (
+              <Card key={day} label={showDay(day, 'long')}>
+                <HeldWithMood prompt={t('tracking.catchUp.dayPrompt')} onMood={(mood) => hold(day, mood)} />
+                <ButtonRow
+                  buttons={[
+                    {
+                      label: t('terms.outcome.bet'),
+                      onPress: () => openSheet('CheckIn', { day, didBet: true }),
+                    },
+                  ]}
+                />
+              </Card>
+            ))}
+        </Section>
+        <ActionButton kind="link" label={t('tracking.catchUp.skip')} onPress={skip} />
+      </Deferred>
     </Page>
   );
 }
