@@ -33,10 +33,10 @@ export function HomeScreen({ notices, cards }) {
       />
       {notices}
       <CheckInCard />
-      <MilestoneCard />
-      <CatchUpRow />
-      <WeekCard />
       <Deferred>
+        <MilestoneCard />
+        <CatchUpRow />
+        <WeekCard />
         <SavingsCard />
         {cards}
       </Deferred>

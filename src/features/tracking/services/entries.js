@@ -9,6 +9,8 @@ import { editsToClearDay, editsToClearUrge } from './agreement';
 
 // Each export resolves with whether it saved: the user may back out of a question on the way.
 
+const afterPaint = (task) => requestAnimationFrame(() => setTimeout(task));
+
 async function commit(session, { edit, furtherEdits, day, toast }) {
   if (!furtherEdits) return false;
   const today = dayOf(useClock.getState().now);
@@ -24,8 +26,11 @@ async function commit(session, { edit, furtherEdits, day, toast }) {
   closeSheet();
   offerUndo(i18n.t(`tracking.saved.${became === 'withinLimit' ? became : toast}`), undo);
   // Putting an old day right is not living a lapse.
-  if (became === 'lapse' && day >= shiftDay(today, -1)) openScreen('AfterLapse', { day });
-  if (edit.data?.note && mentionsSelfHarm(edit.data.note)) openScreen('Crisis');
+  const isNewLapse = became === 'lapse' && day >= shiftDay(today, -1);
+  afterPaint(() => {
+    if (isNewLapse) openScreen('AfterLapse', { day });
+    if (edit.data?.note && mentionsSelfHarm(edit.data.note)) openScreen('Crisis');
+  });
   return true;
 }
 
