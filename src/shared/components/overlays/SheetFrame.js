@@ -21,7 +21,7 @@ export function SheetFrame({ label, title, footer, children }) {
   const fields = useRef(null);
   useAnnouncement(title);
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.frame} onAccessibilityEscape={closeSheet}>
+    <View role="dialog" aria-label={title} style={styles.frame} onAccessibilityEscape={closeSheet}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText look="label">{label}</AppText>
