@@ -13,6 +13,7 @@ import {
   useSheet,
 } from '@/shared/components';
 import { useClock, useHasElapsed } from '@/shared/hooks';
+import { usePreferences } from '@/shared/preferences';
 import { useProfile, useSession } from '@/storage';
 
 // The sheet's libraries are the heaviest in the app, and the first screen needs none of them.
@@ -31,8 +32,10 @@ function TrackingSheets() {
 }
 
 function Sheets() {
+  // A form drawn ahead is asleep, and would not hear of a new language.
+  const language = usePreferences((preferences) => preferences.language);
   const isWanted = useSheet(({ content }) => content !== null);
-  return (useHasElapsed(SHEET_DELAY_MS) || isWanted) && <TrackingSheets />;
+  return (useHasElapsed(SHEET_DELAY_MS) || isWanted) && <TrackingSheets key={language} />;
 }
 
 function UnderSheets({ children }) {
