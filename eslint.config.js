@@ -22,8 +22,8 @@ const zones = [
   {
     target: 'app',
     from: 'src/features',
-    except: FEATURES.map((feature) => `${feature}/index.js`),
-    message: "Use the feature's index.",
+    except: FEATURES.flatMap((feature) => [`${feature}/index.js`, `${feature}/launch.js`]),
+    message: "Use the feature's index.js or launch.js.",
   },
   { target: 'server', from: [...APP, 'device'], message: 'The server shares only rules/ with the app.' },
   {

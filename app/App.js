@@ -4,16 +4,16 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import { LockGate } from '@/features/account';
+import { LockGate } from '@/features/account/launch';
 import { Deferred } from '@/shared/components';
 import { startClock, useHasElapsed } from '@/shared/hooks';
 import { KeyboardProvider } from '@/shared/platform/keyboard';
 import { tone } from '@/shared/theme';
 import { SessionContext, useAccount } from '@/storage';
 import { ErrorBoundary } from './ErrorBoundary';
+import { LaterPart, LaterPartsLoader } from './LaterPart';
 import { Overlays } from './Overlays';
 import { RootStack } from './RootStack';
-import { SessionDuties } from './SessionDuties';
 
 // A store that never answers must not keep SOS behind the splash screen.
 const LONGEST_SPLASH_MS = 3000;
@@ -38,11 +38,10 @@ function CurrentAccount() {
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session?.queryClient ?? signedOutQueries}>
-        {session && (
-          <Deferred>
-            <SessionDuties />
-          </Deferred>
-        )}
+        <Deferred>
+          <LaterPartsLoader />
+        </Deferred>
+        {session && <LaterPart name="SessionDuties" />}
         <LockGate>
           <Overlays>
             <RootStack />

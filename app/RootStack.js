@@ -1,75 +1,41 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment } from 'react';
-import {
-  AppleSignUpScreen,
-  DeleteAccountScreen,
-  DeletingScreen,
-  EditProfileScreen,
-  EmailCodeScreen,
-  FirstPullScreen,
-  SignInScreen,
-  UnreadableScreen,
-  WelcomeScreen,
-} from '@/features/account';
-import { ArticleScreen } from '@/features/articles';
-import { ConsentScreen } from '@/features/coach';
-import { MatchPlanScreen } from '@/features/matches';
-import { ProgrammeDayScreen, ProgrammeScreen } from '@/features/programme';
-import { BreathingScreen, CrisisScreen, SosScreen } from '@/features/sos';
-import { PaywallScreen } from '@/features/subscription';
-import { AfterLapseScreen, CatchUpScreen, HistoryScreen } from '@/features/tracking';
-import { WeekPlanScreen } from '@/features/weekPlan';
-import { Deferred } from '@/shared/components';
+import { UnreadableScreen, WelcomeScreen } from '@/features/account/launch';
+import { CrisisScreen, SosScreen } from '@/features/sos/launch';
 import { navigationRef } from '@/shared/navigation';
 import { usePreferences } from '@/shared/preferences';
 import { tone } from '@/shared/theme';
 import { useAccount, useProfile } from '@/storage';
-import { Profile } from './composedScreens';
+import { LaterPart, laterScreen } from './LaterPart';
 import { Tabs } from './Tabs';
-import { WarmUp } from './WarmUp';
-import { withPro } from './withPro';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: tone.ground } };
 
-function proScreen(getScreen, titleKey) {
-  const Screen = withPro(getScreen, titleKey, { back: true });
+function later(name, header) {
+  const Screen = laterScreen(name, header);
   return () => Screen;
 }
+const pushed = (...names) => Object.fromEntries(names.map((name) => [name, later(name, { back: true })]));
 
-// Each screen sits behind a function, so that its code loads when it first opens.
+// Each screen sits behind a function, so that its code runs when it first opens.
 const SCREENS_BY_STAGE = {
   starting: { Root: () => UnreadableScreen },
   unreadable: { Root: () => UnreadableScreen },
-  deleting: { Root: () => DeletingScreen },
-  signedOut: {
-    Root: () => WelcomeScreen,
-    SignIn: () => SignInScreen,
-    EmailCode: () => EmailCodeScreen,
-    AppleSignUp: () => AppleSignUpScreen,
-  },
-  signedIn: { Root: () => FirstPullScreen },
+  deleting: { Root: later('Deleting') },
+  signedOut: { Root: () => WelcomeScreen, ...pushed('SignIn', 'EmailCode', 'AppleSignUp') },
+  signedIn: { Root: later('FirstPull') },
   tracking: {
     Root: () => Tabs,
-    History: () => HistoryScreen,
-    CatchUp: () => CatchUpScreen,
-    AfterLapse: () => AfterLapseScreen,
-    Article: () => ArticleScreen,
-    Profile: () => Profile,
-    EditProfile: () => EditProfileScreen,
-    DeleteAccount: () => DeleteAccountScreen,
-    Consent: () => ConsentScreen,
-    Paywall: () => PaywallScreen,
-    MatchPlan: proScreen(() => MatchPlanScreen, 'matches.plan.title'),
-    Programme: proScreen(() => ProgrammeScreen, 'programme.title'),
-    ProgrammeDay: proScreen(() => ProgrammeDayScreen, 'programme.title'),
-    WeekPlan: proScreen(() => WeekPlanScreen, 'weekPlan.title'),
+    ...pushed('History', 'CatchUp', 'AfterLapse', 'Article'),
+    ...pushed('Profile', 'EditProfile', 'DeleteAccount', 'Consent', 'Paywall'),
+    ...pushed('MatchPlan', 'Programme', 'ProgrammeDay', 'WeekPlan'),
   },
 };
 
 // Root is in every stage too, so help that is open outlasts a change of stage and has a way back.
-const HELP_SCREENS = { Sos: () => SosScreen, Breathing: () => BreathingScreen, Crisis: () => CrisisScreen };
+const HELP_SCREENS = { Sos: () => SosScreen, Crisis: () => CrisisScreen, ...pushed('Breathing') };
 
 // Dates and amounts are formatted outside React's sight, so a new language redraws each screen whole.
 const InLanguage = ({ children }) => (
@@ -87,11 +53,7 @@ export function RootStack() {
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
-      {stage === 'tracking' && (
-        <Deferred>
-          <WarmUp />
-        </Deferred>
-      )}
+      {stage === 'tracking' && <LaterPart name="WarmUp" />}
     </NavigationContainer>
   );
 }

@@ -1,22 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { ArticlesTab } from '@/features/articles';
-import { CoachTab } from '@/features/coach';
-import { MatchesTab } from '@/features/matches';
-import { ReportTab } from '@/features/report';
-import { Home } from './composedScreens';
+import { Home } from './Home';
+import { laterScreen } from './LaterPart';
 import { TabBar } from './TabBar';
-import { withPro } from './withPro';
 
 const Tab = createBottomTabNavigator();
-const Coach = withPro(() => CoachTab, 'terms.tabs.Coach');
-const Matches = withPro(() => MatchesTab, 'terms.tabs.Matches');
+const LATER_TABS = ['Coach', 'Matches', 'Report', 'Articles'].map((name) => (
+  <Tab.Screen key={name} name={name} component={laterScreen(name)} />
+));
 
 export const Tabs = () => (
   <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
     <Tab.Screen name="Home" component={Home} />
-    <Tab.Screen name="Coach" component={Coach} />
-    <Tab.Screen name="Matches" component={Matches} />
-    <Tab.Screen name="Report" getComponent={() => ReportTab} />
-    <Tab.Screen name="Articles" getComponent={() => ArticlesTab} />
+    {LATER_TABS}
   </Tab.Navigator>
 );

@@ -6,10 +6,12 @@ import { LANGUAGES } from '#rules/vocabulary.js';
 
 const LANGUAGE_KEY = 'device/language';
 
+const locales = getLocales();
+
 /** What holds on this device with or without an account. */
 export const usePreferences = create(() => ({
-  language: getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'fr',
-  country: listedCountry(getLocales()[0].regionCode),
+  language: locales.find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'fr',
+  country: listedCountry(locales[0].regionCode),
 }));
 
 /** A store that can't be read leaves the device's language: SOS must still open. */

@@ -1,5 +1,3 @@
-export { DamageNotice } from './components/DamageNotice';
-export { LockGate } from './components/LockGate';
 export { AppleSignUpScreen } from './screens/AppleSignUpScreen';
 export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 export { DeletingScreen } from './screens/DeletingScreen';
@@ -8,5 +6,3 @@ export { EmailCodeScreen } from './screens/EmailCodeScreen';
 export { FirstPullScreen } from './screens/FirstPullScreen';
 export { ProfileScreen } from './screens/ProfileScreen';
 export { SignInScreen } from './screens/SignInScreen';
-export { UnreadableScreen } from './screens/UnreadableScreen';
-export { WelcomeScreen } from './screens/WelcomeScreen';

@@ -1,3 +1,2 @@
-export { ProgrammeRow } from './components/ProgrammeRow';
 export { ProgrammeDayScreen } from './screens/ProgrammeDayScreen';
 export { ProgrammeScreen } from './screens/ProgrammeScreen';

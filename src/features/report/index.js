@@ -1,2 +1,1 @@
-export { SundayReportRow } from './components/SundayReportRow';
 export { ReportTab } from './screens/ReportTab';

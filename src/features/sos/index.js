@@ -1,3 +1,1 @@
 export { BreathingScreen } from './screens/BreathingScreen';
-export { CrisisScreen } from './screens/CrisisScreen';
-export { SosScreen } from './screens/SosScreen';

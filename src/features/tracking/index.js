@@ -4,7 +4,6 @@ export { useDailyReminder } from './hooks/useDailyReminder';
 export { AfterLapseScreen } from './screens/AfterLapseScreen';
 export { CatchUpScreen } from './screens/CatchUpScreen';
 export { HistoryScreen } from './screens/HistoryScreen';
-export { HomeScreen } from './screens/HomeScreen';
 export { CheckInSheet } from './sheets/CheckInSheet';
 export { SavingsGoalSheet } from './sheets/SavingsGoalSheet';
 export { UrgeSheet } from './sheets/UrgeSheet';

@@ -1,2 +1,1 @@
-export { WeekPlanRow } from './components/WeekPlanRow';
 export { WeekPlanScreen } from './screens/WeekPlanScreen';

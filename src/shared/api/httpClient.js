@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 import { Failure } from './failure.js';
 
 const TIMEOUT_MS = 15_000;
@@ -13,24 +13,22 @@ function toFailure({ response, code }) {
 
 /** `request(method, path, {body, params, signal})` resolves with the JSON answer or throws a Failure. */
 export function createHttpClient({ baseURL, getHeaders, token, onUnauthorized }) {
+  let axios;
   let closed = false;
 
   async function request(method, url, { body, params, signal } = {}) {
     if (closed) throw new Failure('cancelled');
+    // Made on the first call, since a launch needs no network.
+    axios ??= createAxios({
+      baseURL,
+      timeout: TIMEOUT_MS,
+      responseType: 'json',
+      // A Wi-Fi portal's page must fail, not pass for an answer.
+      transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
+    });
+    const headers = { ...getHeaders?.(), ...(token && { Authorization: `Bearer ${token}` }) };
     const outcome = await axios
-      .request({
-        baseURL,
-        url,
-        method,
-        params,
-        signal,
-        data: body,
-        headers: { ...getHeaders?.(), ...(token && { Authorization: `Bearer ${token}` }) },
-        timeout: TIMEOUT_MS,
-        responseType: 'json',
-        // A Wi-Fi portal's page must fail, not pass for an answer.
-        transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
-      })
+      .request({ url, method, params, signal, headers, data: body })
       .catch(toFailure);
 
     if (closed) throw new Failure('cancelled');

@@ -43,8 +43,6 @@ export { Section } from './layout/Section';
 export { Spacer } from './layout/Spacer';
 export { WeekMarks } from './layout/WeekMarks';
 export { QuestionHost } from './overlays/QuestionHost';
-export { SheetFrame } from './overlays/SheetFrame';
-export { SheetHost } from './overlays/SheetHost';
 export { ToastHost } from './overlays/ToastHost';
 export { answerQuestion, askToConfirm, askToDiscard, askUser } from './overlays/questions';
 export { closeSheet, emptySheet, openSheet, useSheet } from './overlays/sheets';

@@ -3,6 +3,5 @@ export { useAnnouncement } from './useAnnouncement';
 export { startClock, useClock, useNow, useToday } from './useClock';
 export { useHasElapsed } from './useHasElapsed';
 export { useReminderPermission } from './useReminderPermission';
-export { useSignsOfCrisis } from './useSignsOfCrisis';
 export { useTask } from './useTask';
 export { hasErrors, useValidation } from './useValidation';

@@ -1,18 +1,6 @@
-import { TextInput } from 'react-native';
-
-export { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 export {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-
-const LABEL_HEIGHT = 32;
-
-/** A sheet shrinks for the keyboard, but leaves the field where it was. */
-export function revealFocusedField(scrollView, content) {
-  TextInput.State.currentlyFocusedInput()?.measureLayout(content, (_x, y) =>
-    scrollView.scrollTo({ y: y - LABEL_HEIGHT }),
-  );
-}

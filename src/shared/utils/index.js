@@ -19,3 +19,4 @@ export {
 export { hapticDone, hapticTap } from './haptics';
 export { dial, openLegalPage, openLink, openStoreSubscriptions } from './openLink';
 export { textError } from './textInput';
+export { afterPaint, keepTicking } from './timing';

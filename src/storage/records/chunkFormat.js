@@ -40,10 +40,11 @@ export function encodeChunk(entries) {
 export function decodeChunk(text, name) {
   const [kind, period] = name.split('/');
   const { fields, rows } = JSON.parse(text);
-  return rows.map((row) => {
+  const entries = rows.map((row) => {
     if (typeof row[0] !== 'string' || typeof row[1] !== 'number') throw new Error('Not a stored record');
     const data = row.length > 3 ? {} : null;
     if (data) for (let index = 0; index < fields.length; index++) data[fields[index]] = row[index + 3];
     return { kind, id: row[0], period, stamp: row[1], mark: row[2], data };
   });
+  return { kind, period, entries };
 }

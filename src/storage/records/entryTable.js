@@ -18,35 +18,46 @@ export async function openEntryTable(disk, onDamage) {
 
   async function load(names) {
     const noteDamage = () => onDamage().then(() => state.setState({ wasDamaged: true }));
-    const loaded = (await decodeAll(disk, names, decodeChunk, noteDamage)).flat();
-    for (const entry of loaded) {
-      // A crash while an entry moved between two chunks leaves it in both.
-      const twin = find(entry.kind, entry.id);
-      if (!twin || twin.stamp < entry.stamp) ofKind(entry.kind).set(entry.id, entry);
-    }
+    const loaded = await decodeAll(disk, names, decodeChunk, noteDamage);
     const chunks = { ...state.getState().chunks };
-    for (const kind of new Set(loaded.map((entry) => entry.kind))) {
-      chunks[kind] = {};
-      ofKind(kind).forEach((entry) => (chunks[kind][entry.period] ??= []).push(entry));
+    const waiting = new Set(state.getState().waiting);
+    for (const kind of new Set(loaded.map((chunk) => chunk.kind))) chunks[kind] = { ...chunks[kind] };
+
+    function drop(entry) {
+      const periods = chunks[entry.kind];
+      periods[entry.period] = periods[entry.period].filter((other) => other !== entry);
+      waiting.delete(entry);
     }
-    state.setState({ chunks, waiting: all().filter(({ mark }) => mark !== SYNCED) });
+
+    for (const { kind, period, entries } of loaded) {
+      const byId = ofKind(kind);
+      chunks[kind][period] = entries;
+      for (const entry of entries) {
+        // A crash while an entry moved between two chunks leaves it in both.
+        const twin = byId.get(entry.id);
+        const isNewest = !twin || twin.stamp < entry.stamp;
+        if (isNewest) byId.set(entry.id, entry);
+        if (entry.mark !== SYNCED) waiting.add(entry);
+        if (twin) drop(isNewest ? twin : entry);
+      }
+    }
+    state.setState({ chunks, waiting: [...waiting] });
   }
 
   // Old urges are most of a long history, and the first screen shows none of them.
   const names = await disk.list('records');
-  const unread = new Set(
-    names
-      .filter((name) => name.startsWith('records/urge/'))
-      .sort()
-      .slice(0, -URGE_WEEKS_AT_LAUNCH),
-  );
-  await load(names.filter((name) => !unread.has(name)));
+  const isUrges = (name) => name.startsWith('records/urge/');
+  let unread = names.filter(isUrges).sort();
 
-  /** Must have ended before any `put`. */
-  async function loadRest() {
-    if (unread.size > 0) await load([...unread]);
-    unread.clear();
+  /** Reads more urges, latest first. All must have been read before a `put` of any. */
+  async function loadUrges(weeks = Infinity) {
+    if (unread.length === 0) return;
+    await load(unread.slice(-weeks));
+    unread = unread.slice(0, -weeks);
   }
+
+  await load(names.filter((name) => !isUrges(name)));
+  await loadUrges(URGE_WEEKS_AT_LAUNCH);
 
   /** Rewrites only the chunks concerned. Memory follows once the disk has them. */
   async function put(changes) {
@@ -83,5 +94,5 @@ export async function openEntryTable(disk, onDamage) {
     });
   }
 
-  return { state, find, all, loadRest, put };
+  return { state, find, all, loadUrges, isWhole: () => unread.length === 0, put };
 }

@@ -5,6 +5,8 @@ import { REJECTED, UNSENT } from './chunkFormat.js';
 import { openEntryTable } from './entryTable.js';
 import { reconcile, toChange } from './reconcile.js';
 
+const URGE_WEEKS_PER_SLICE = 52;
+
 /** One user's records on this device, and their side of the sync protocol. */
 export async function openRecordStore({ disk, now, newId }) {
   let cursor = await disk.read('cursor');
@@ -12,8 +14,16 @@ export async function openRecordStore({ disk, now, newId }) {
     cursor = null;
     return disk.remove(['cursor']);
   });
-  const queue = createQueue();
-  const inTurn = (task) => queue(() => table.loadRest().then(task));
+  const inTurn = createQueue();
+
+  // A slice at a time, so that a tap or a check-in just after launch does not wait for ten years.
+  async function loadAll() {
+    while (!table.isWhole()) {
+      await new Promise((resolve) => setTimeout(resolve));
+      await inTurn(() => table.loadUrges(URGE_WEEKS_PER_SLICE));
+    }
+    await inTurn();
+  }
 
   async function stampAndPut(edits, blind) {
     const clock = blind ? 0 : Math.max(0, now());
@@ -37,7 +47,7 @@ export async function openRecordStore({ disk, now, newId }) {
     state: table.state,
     read,
     /** Resolves once old entries are in memory too. */
-    loadAll: () => inTurn(),
+    loadAll,
 
     /**
      * Saves `{kind, id?, data}` edits in one write (null data deletes) and returns their undo.
@@ -45,6 +55,7 @@ export async function openRecordStore({ disk, now, newId }) {
      */
     write: (edits, { blind = false } = {}) =>
       inTurn(async () => {
+        if (edits.some(({ kind }) => kind === 'urge')) await table.loadUrges();
         const valid = edits.map(validate).filter(({ kind, id }) => !(blind && read(kind, id)));
         const before = valid.map(({ kind, id }) => ({ kind, id, data: read(kind, id) }));
         const written = await stampAndPut(valid, blind);
@@ -61,7 +72,7 @@ export async function openRecordStore({ disk, now, newId }) {
     /** Sends what is unsent and pulls what is new, page by page, through `send`. */
     async exchange(send) {
       const unsent = () => table.state.getState().waiting.filter(({ mark }) => mark === UNSENT);
-      await inTurn();
+      await loadAll();
       let answer;
       do {
         const sent = unsent().slice(0, LIMITS.changesPerSync);

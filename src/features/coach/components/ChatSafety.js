@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { isCrisisOngoing } from '#rules/conversation.js';
 import { CrisisLines, Disclaimer } from '@/shared/components';
-import { useNow, useSignsOfCrisis } from '@/shared/hooks';
+import { useNow } from '@/shared/hooks';
+import { useSignsOfCrisis } from '@/shared/hooks/useSignsOfCrisis';
 import { TIGHT_TEXT_SCALE, arrange, space } from '@/shared/theme';
 import { useCountry, useDeviceValue } from '@/storage';
 

@@ -1,7 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
-import { hapticDone } from '@/shared/utils';
+import { hapticDone, keepTicking } from '@/shared/utils';
 
 /** Counts down from the first render, against a deadline: timers pause in the background, the wait must not. */
 export function useCountdown(seconds) {
@@ -15,19 +14,11 @@ export function useCountdown(seconds) {
       hapticDone();
       return undefined;
     }
-    let timer;
-    function tick() {
-      clearTimeout(timer);
+    return keepTicking(() => {
       const elapsedMs = Math.max(0, Date.now() - startedAt);
       setLeft(Math.max(0, seconds - Math.floor(elapsedMs / 1000)));
-      timer = setTimeout(tick, 1000 - (elapsedMs % 1000));
-    }
-    tick();
-    const foreground = AppState.addEventListener('change', tick);
-    return () => {
-      clearTimeout(timer);
-      foreground.remove();
-    };
+      return 1000 - (elapsedMs % 1000);
+    });
   }, [seconds, startedAt, isOver]);
 
   return { startedAt, left, isOver, clock: `${Math.floor(left / 60)}:${String(left % 60).padStart(2, '0')}` };

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reachedMilestone } from '#rules/milestones.js';
 import { AppText, ButtonRow, Card, showFailure } from '@/shared/components';
@@ -5,7 +6,7 @@ import { useRecord, useSession } from '@/storage';
 import { useFigures } from '../hooks/useFigures';
 
 export function MilestoneCard() {
-  const { current, runStart } = useFigures();
+  const { current, runStart } = useDeferredValue(useFigures());
   const { t } = useTranslation();
   const session = useSession();
   const marked = useRecord('milestone', runStart)?.days ?? 0;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#rules/vocabulary.js';
 import { HelpLines, TextField } from '@/shared/components';
-import { useSignsOfCrisis } from '@/shared/hooks';
+import { useSignsOfCrisis } from '@/shared/hooks/useSignsOfCrisis';
 import { useCountry } from '@/storage';
 
 export function NoteField(props) {

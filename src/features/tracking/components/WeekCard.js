@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shiftDay, weekStartOf } from '#rules/days.js';
 import { Card, Touch, WeekMarks } from '@/shared/components';
@@ -8,7 +9,7 @@ import { useDayStatuses } from '../hooks/useDayStatuses';
 export function WeekCard() {
   const { t } = useTranslation();
   const weekStart = weekStartOf(useToday());
-  const statuses = useDayStatuses(weekStart, shiftDay(weekStart, 6));
+  const statuses = useDeferredValue(useDayStatuses(weekStart, shiftDay(weekStart, 6)));
   return (
     <Touch onPress={() => openScreen('History')}>
       <Card label={t('terms.thisWeek')} aside={`${t('tracking.history.title')}\u00a0›`}>

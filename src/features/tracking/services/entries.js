@@ -1,15 +1,13 @@
 import { dayStatus } from '#rules/dayStatus.js';
 import { dayOf, dayOfUrge, shiftDay, weekStartOf } from '#rules/days.js';
-import { mentionsSelfHarm } from '#rules/safety/selfHarm.js';
 import { closeSheet, offerUndo } from '@/shared/components';
 import { i18n } from '@/shared/copy';
 import { useClock } from '@/shared/hooks';
 import { openScreen } from '@/shared/navigation';
+import { afterPaint } from '@/shared/utils';
 import { editsToClearDay, editsToClearUrge } from './agreement';
 
 // Each export resolves with whether it saved: the user may back out of a question on the way.
-
-const afterPaint = (task) => requestAnimationFrame(() => setTimeout(task));
 
 async function commit(session, { edit, furtherEdits, day, toast }) {
   if (!furtherEdits) return false;
@@ -26,11 +24,7 @@ async function commit(session, { edit, furtherEdits, day, toast }) {
   closeSheet();
   offerUndo(i18n.t(`tracking.saved.${became === 'withinLimit' ? became : toast}`), undo);
   // Putting an old day right is not living a lapse.
-  const isNewLapse = became === 'lapse' && day >= shiftDay(today, -1);
-  afterPaint(() => {
-    if (isNewLapse) openScreen('AfterLapse', { day });
-    if (edit.data?.note && mentionsSelfHarm(edit.data.note)) openScreen('Crisis');
-  });
+  if (became === 'lapse' && day >= shiftDay(today, -1)) afterPaint(() => openScreen('AfterLapse', { day }));
   return true;
 }
 

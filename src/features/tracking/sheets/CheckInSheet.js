@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { daysForBet } from '#rules/checkIn.js';
 import { LIMITS } from '#rules/vocabulary.js';
-import { ChoiceGroup, SaveButtons, SheetFrame } from '@/shared/components';
+import { ChoiceGroup } from '@/shared/components';
+import { SheetFrame } from '@/shared/components/overlays/SheetFrame';
 import { useValidation } from '@/shared/hooks';
 import { showDay, textError } from '@/shared/utils';
 import { useDraft, useProfile, useRecord, useSession } from '@/storage';
@@ -10,6 +11,7 @@ import { BetFields } from '../components/BetFields';
 import { MoodChoice } from '../components/MoodChoice';
 import { NoteCrisisLine, NoteField } from '../components/NoteField';
 import { useDayFields } from '../hooks/useDayFields';
+import { openCrisisLinesFor } from '../services/crisisNote';
 import { deleteDayLog, saveDayLog } from '../services/entries';
 
 /** `didBet` opens on a bet; `isNow` says that the user did not pick `day`, so a night-time bet may ask for it. */
@@ -32,7 +34,9 @@ export function CheckInSheet({ openedAt, day, didBet, isNow }) {
 
   async function save() {
     const dayLog = validate();
-    if (dayLog && (await saveDayLog(session, dayLog))) discard();
+    if (!dayLog || !(await saveDayLog(session, dayLog))) return;
+    discard();
+    openCrisisLinesFor(note);
   }
   const remove = async () => (await deleteDayLog(session, fields.day.value)) && discard();
 
@@ -40,12 +44,10 @@ export function CheckInSheet({ openedAt, day, didBet, isNow }) {
     <SheetFrame
       label={showDay(fields.day.value, 'long')}
       title={t('tracking.checkIn.title')}
-      footer={
-        <>
-          <NoteCrisisLine note={note} />
-          <SaveButtons errors={errors} onSave={save} onDelete={fields.log && remove} />
-        </>
-      }
+      notice={<NoteCrisisLine note={note} />}
+      errors={errors}
+      onSave={save}
+      onDelete={fields.log && remove}
     >
       <ChoiceGroup
         label={t('tracking.checkIn.question')}

@@ -1,14 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#rules/vocabulary.js';
-import {
-  AmountField,
-  AppText,
-  SaveButtons,
-  SheetFrame,
-  TextField,
-  closeSheet,
-  offerUndo,
-} from '@/shared/components';
+import { AmountField, AppText, TextField, closeSheet, offerUndo } from '@/shared/components';
+import { SheetFrame } from '@/shared/components/overlays/SheetFrame';
 import { useValidation } from '@/shared/hooks';
 import { amountToText, readAmountField, textError } from '@/shared/utils';
 import { useDraft, useProfile, useSession } from '@/storage';
@@ -38,18 +31,18 @@ export function SavingsGoalSheet() {
     closeSheet();
     offerUndo(t(savingsGoal ? 'tracking.savings.saved' : 'tracking.savings.deleted'), undo);
   }
-  function save() {
+  async function save() {
     const savingsGoal = validate();
-    return savingsGoal && keep(savingsGoal);
+    if (savingsGoal) await keep(savingsGoal);
   }
 
   return (
     <SheetFrame
       label={t('terms.moneyNotWagered')}
       title={t('tracking.savings.title')}
-      footer={
-        <SaveButtons errors={errors} onSave={save} onDelete={profile.savingsGoal && (() => keep(null))} />
-      }
+      errors={errors}
+      onSave={save}
+      onDelete={profile.savingsGoal && (() => keep(null))}
     >
       <AppText color="quiet">{t('tracking.savings.intro')}</AppText>
       <TextField

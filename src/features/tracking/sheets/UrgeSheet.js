@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { clockTimeOf, dayOf } from '#rules/days.js';
 import { OUTCOMES, TRIGGERS } from '#rules/vocabulary.js';
-import { ChoiceGroup, PickerField, SaveButtons, SheetFrame } from '@/shared/components';
+import { ChoiceGroup, PickerField } from '@/shared/components';
+import { SheetFrame } from '@/shared/components/overlays/SheetFrame';
 import { joinFacts, showDay } from '@/shared/utils';
 import { useSession } from '@/storage';
 import { BetFields } from '../components/BetFields';
 import { MoodChoice } from '../components/MoodChoice';
 import { NoteCrisisLine, NoteField } from '../components/NoteField';
 import { useUrgeForm } from '../hooks/useUrgeForm';
+import { openCrisisLinesFor } from '../services/crisisNote';
 import { deleteUrge, saveUrge } from '../services/entries';
 
 const INTENSITIES = Array.from({ length: 10 }, (_, index) => ({
@@ -22,7 +24,9 @@ export function UrgeSheet({ openedAt, id, day }) {
 
   async function save() {
     const records = validate();
-    if (records && (await saveUrge(session, { id, ...records }))) discard();
+    if (!records || !(await saveUrge(session, { id, ...records }))) return;
+    discard();
+    openCrisisLinesFor(values.note);
   }
   const remove = async () => (await deleteUrge(session, { id, day })) && discard();
 
@@ -41,12 +45,10 @@ export function UrgeSheet({ openedAt, id, day }) {
         clockTimeOf(values.at),
       )}
       title={t(id ? 'tracking.urge.edit' : 'tracking.urge.log')}
-      footer={
-        <>
-          <NoteCrisisLine note={values.note} />
-          <SaveButtons errors={errors} onSave={save} onDelete={id && remove} />
-        </>
-      }
+      notice={<NoteCrisisLine note={values.note} />}
+      errors={errors}
+      onSave={save}
+      onDelete={id && remove}
     >
       {day && <PickerField {...choice('time')} mode="time" value={clockTimeOf(values.at)} />}
       <ChoiceGroup {...choice('intensity')} shape="fives" options={INTENSITIES} />

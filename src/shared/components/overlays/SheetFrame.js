@@ -1,25 +1,35 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { useAnnouncement } from '../../hooks';
-import { BottomSheetTextInput, revealFocusedField } from '../../platform/keyboard';
 import { arrange, space } from '../../theme';
 import { RoundButton } from '../controls/RoundButton';
-import { InputContext } from '../controls/TextField';
+import { SaveButtons } from '../controls/SaveButtons';
 import { AppText } from '../layout/AppText';
-import { closeSheet } from './sheets';
+import { SheetFields } from './SheetFields';
+import { closeSheet, useSheet } from './sheets';
 
-const SHEET_INPUT = { Input: BottomSheetTextInput };
+const isSheetOpen = () => useSheet.getState().isOpen;
 
-/** What every sheet has: a title, a way out, fields that scroll, and a `footer` that stays in reach. */
-export function SheetFrame({ label, title, footer, children }) {
+/** What every sheet has: a title, a way out, fields that scroll, then a `notice` and buttons that stay in reach. */
+export function SheetFrame(props) {
+  // A save changes what the form shows, but the sheet should slide away as the user left it.
+  const [propsAtSave, setPropsAtSave] = useState(null);
+  const { label, title, notice, errors, onSave, onDelete, children } = propsAtSave ?? props;
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const scrollView = useRef(null);
-  const fields = useRef(null);
   useAnnouncement(title);
+
+  async function submit(action) {
+    if (!isSheetOpen()) return;
+    setPropsAtSave(props);
+    await action().finally(() => isSheetOpen() && setPropsAtSave(null));
+  }
+  const save = useLatestCallback(() => submit(onSave));
+  const remove = useLatestCallback(() => submit(onDelete));
+
   return (
     <View role="dialog" aria-label={title} style={styles.frame} onAccessibilityEscape={closeSheet}>
       <View style={styles.header}>
@@ -31,16 +41,11 @@ export function SheetFrame({ label, title, footer, children }) {
         </View>
         <RoundButton icon="close" label={t('common.close')} onPress={closeSheet} />
       </View>
-      <BottomSheetScrollView
-        ref={scrollView}
-        onLayout={() => revealFocusedField(scrollView.current, fields.current)}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View ref={fields} collapsable={false} style={styles.fields}>
-          <InputContext value={SHEET_INPUT}>{children}</InputContext>
-        </View>
-      </BottomSheetScrollView>
-      <View style={[styles.footer, { paddingBottom: bottom + space.lg }]}>{footer}</View>
+      <SheetFields>{children}</SheetFields>
+      <View style={[styles.footer, { paddingBottom: bottom + space.lg }]}>
+        {notice}
+        <SaveButtons errors={errors} onSave={save} onDelete={onDelete && remove} />
+      </View>
     </View>
   );
 }
@@ -49,6 +54,5 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   header: { ...arrange.column, ...arrange.row, paddingBottom: space.md },
   titles: { flex: 1 },
-  fields: { ...arrange.column, gap: space.md },
   footer: { ...arrange.column, gap: space.sm, paddingTop: space.sm },
 });

@@ -1,5 +1,14 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { Activity, memo, startTransition, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  Activity,
+  memo,
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
@@ -90,11 +99,13 @@ const Panel = memo(function Panel({ sheets }) {
 /** One sheet stays mounted and only its content changes. `sheets` maps names to `{Form, likelyParams}`. */
 export function SheetHost({ sheets }) {
   const isOpen = useSheet((sheet) => sheet.isOpen);
+  const wasOpen = useDeferredValue(isOpen);
+  const isShut = !isOpen && !wasOpen;
   useAndroidBack(isOpen, closeSheet);
 
   return (
-    <View style={[styles.host, !isOpen && styles.closed]}>
-      <Covered isCovered={!isOpen}>
+    <View style={[styles.host, isShut && styles.shut]}>
+      <Covered isCovered={isShut}>
         <GestureHandlerRootView style={styles.gestures}>
           {isOpen && <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={closeSheet} />}
           <Panel sheets={sheets} />
@@ -106,7 +117,7 @@ export function SheetHost({ sheets }) {
 
 const styles = StyleSheet.create({
   host: { ...arrange.cover, overflow: 'hidden' },
-  closed: { pointerEvents: 'none' },
+  shut: { pointerEvents: 'none' },
   gestures: { flex: 1 },
   scrim: { ...arrange.cover, backgroundColor: tone.scrim },
   background: {

@@ -4,13 +4,18 @@ import { useEntitlementUpdates } from '@/features/subscription';
 import { useDailyReminder } from '@/features/tracking';
 import { useCoachStatus, useSession, useSyncTriggers } from '@/storage';
 
+// Apart, since each check-in draws it again.
+function DailyReminder() {
+  useDailyReminder();
+  return null;
+}
+
 /** What goes on for a signed-in user whichever screen is open. */
 export function SessionDuties() {
   useSyncTriggers(useSession());
   useEntitlementUpdates();
   useCoachStatus();
   useArticles();
-  useDailyReminder();
   useMatchReminders();
-  return null;
+  return <DailyReminder />;
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { RECORD_SCHEMAS } from '#rules/records.js';
-import { SosScreen } from '@/features/sos';
+import { SosScreen } from '@/features/sos/launch';
 import { HistoryScreen } from '@/features/tracking';
 import { Rehearsal } from '@/shared/components';
 import { useSession } from '@/storage';

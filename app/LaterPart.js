@@ -1,0 +1,37 @@
+import { createElement, useDeferredValue, useEffect } from 'react';
+import { create } from 'zustand';
+import { Failure } from '@/shared/api/failure';
+import { Page, showFailure } from '@/shared/components';
+
+const RETRY_MS = 2000;
+
+/** `parts` is what `later/parts.js` exports, or null until it has loaded. */
+export const useLater = create(() => ({ parts: null }));
+
+// A phone holds all of its code, but a browser has to download this.
+const loadParts = () =>
+  import('./later/parts').then(
+    (parts) => useLater.setState({ parts }),
+    () => {
+      showFailure(new Failure('offline'));
+      setTimeout(loadParts, RETRY_MS);
+    },
+  );
+
+export function LaterPartsLoader() {
+  useEffect(() => void loadParts(), []);
+  return null;
+}
+
+/** For what no one is waiting on: a tap interrupts its first drawing. */
+export function LaterPart({ name }) {
+  const parts = useDeferredValue(useLater().parts);
+  return parts && createElement(parts[name]);
+}
+
+/** Until its code is there, a screen is a blank page, which has SOS. */
+export const laterScreen = (name, header) =>
+  function LaterScreen(props) {
+    const { parts } = useLater();
+    return parts ? createElement(parts[name], props) : <Page {...header} />;
+  };

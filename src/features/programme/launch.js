@@ -1,0 +1,1 @@
+export { ProgrammeRow } from './components/ProgrammeRow';

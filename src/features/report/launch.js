@@ -1,0 +1,1 @@
+export { SundayReportRow } from './components/SundayReportRow';

@@ -1,0 +1,2 @@
+export { CrisisScreen } from './screens/CrisisScreen';
+export { SosScreen } from './screens/SosScreen';

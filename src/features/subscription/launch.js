@@ -1,0 +1,1 @@
+export { TrialNotice } from './components/TrialNotice';

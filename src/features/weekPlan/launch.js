@@ -1,0 +1,1 @@
+export { WeekPlanRow } from './components/WeekPlanRow';
