@@ -9,7 +9,7 @@ import {
   hideToast,
   useSheet,
 } from '@/shared/components';
-import { useProfile, useSession } from '@/storage';
+import { useHasProfile, useSession } from '@/storage';
 import { LaterPart, useLater } from './LaterPart';
 
 function UnderSheets({ children }) {
@@ -27,7 +27,7 @@ const Messages = () => (
 
 export function Overlays({ children }) {
   const session = useSession();
-  const hasProfile = Boolean(useProfile());
+  const hasProfile = useHasProfile();
 
   // Nothing of one account stays on screen for the next.
   useEffect(

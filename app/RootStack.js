@@ -6,7 +6,7 @@ import { CrisisScreen, SosScreen } from '@/features/sos/launch';
 import { navigationRef } from '@/shared/navigation';
 import { usePreferences } from '@/shared/preferences';
 import { tone } from '@/shared/theme';
-import { useAccount, useProfile } from '@/storage';
+import { useAccount, useHasProfile } from '@/storage';
 import { LaterPart, laterScreen } from './LaterPart';
 import { Tabs } from './Tabs';
 
@@ -23,6 +23,7 @@ const pushed = (...names) => Object.fromEntries(names.map((name) => [name, later
 const SCREENS_BY_STAGE = {
   starting: { Root: () => UnreadableScreen },
   unreadable: { Root: () => UnreadableScreen },
+  openElsewhere: { Root: later('OpenElsewhere') },
   deleting: { Root: later('Deleting') },
   signedOut: { Root: () => WelcomeScreen, ...pushed('SignIn', 'EmailCode', 'AppleSignUp') },
   signedIn: { Root: later('FirstPull') },
@@ -45,7 +46,7 @@ const inCurrentLanguage = ({ children }) => <InLanguage>{children}</InLanguage>;
 
 export function RootStack() {
   const phase = useAccount((account) => account.phase);
-  const stage = useProfile() ? 'tracking' : phase;
+  const stage = useHasProfile() ? 'tracking' : phase;
   return (
     <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={inCurrentLanguage}>

@@ -5,6 +5,7 @@ export {
   EditProfileScreen as EditProfile,
   EmailCodeScreen as EmailCode,
   FirstPullScreen as FirstPull,
+  OpenElsewhereScreen as OpenElsewhere,
   SignInScreen as SignIn,
 } from '@/features/account';
 export { ArticleScreen as Article, ArticlesTab as Articles } from '@/features/articles';

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { Failure, requestWithToken, server } from '@/shared/api';
+import { claimStore } from '@/shared/platform/claimStore';
 import { eraseSharedFiles } from '@/shared/platform/files';
 import { cancelAllReminders } from './reminderSchedule';
 import { forgetLogin, readLogin, saveLogin } from './savedLogin';
@@ -10,7 +11,7 @@ import { eraseUserKeys } from './userDisk';
 
 /**
  * Who uses the app. `phase` is `starting`, `unreadable` (with `failure`), `signedOut` (with a `reason`
- * where there is one to tell), `signedIn` (with `session`) or `deleting` (with `login`).
+ * where there is one to tell), `signedIn` (with `session`), `openElsewhere` or `deleting` (with `login`).
  */
 export const useAccount = create(() => ({ phase: 'starting', session: null }));
 
@@ -39,6 +40,12 @@ async function endSession(session, { reason, keepEntries } = {}) {
   }
 }
 
+function standAside(session) {
+  if (useAccount.getState().session !== session) return;
+  session.close();
+  enter('openElsewhere');
+}
+
 /** Opens whatever this device was doing when the app last ran. */
 export async function restoreAccount() {
   try {
@@ -57,6 +64,7 @@ export async function restoreAccount() {
         ),
     });
     enter('signedIn', { session });
+    claimStore(() => standAside(session));
   } catch (failure) {
     enter('unreadable', { failure });
   }

@@ -33,17 +33,21 @@ const allDayLogs = memoizeOne((periods) => entriesOf('dayLog', periods).map(({ d
 /** Every check-in, as one array that all callers share. */
 export const useDayLogs = () => allDayLogs(usePeriods('dayLog'));
 
-export function useRecord(kind, id) {
+function useRecordPart(kind, id, partOf) {
   const records = useSession()?.records;
-  return useStore(records?.state ?? NOBODY, () => records?.read(kind, id) ?? null);
+  return useStore(records?.state ?? NOBODY, () => partOf(records?.read(kind, id) ?? null));
 }
 
+export const useRecord = (kind, id) => useRecordPart(kind, id, (record) => record);
+
 export const useProfile = () => useRecord('profile', 'me');
+
+export const useHasProfile = () => useRecordPart('profile', 'me', Boolean);
 
 /** The country whose help lines are shown: the profile's, else the device's. */
 export function useCountry() {
   const deviceCountry = usePreferences(({ country }) => country);
-  return useProfile()?.country ?? deviceCountry;
+  return useRecordPart('profile', 'me', (profile) => profile?.country) ?? deviceCountry;
 }
 
 export const useDeviceValue = (name) =>

@@ -16,6 +16,7 @@ export {
   useDeviceValue,
   useDraft,
   useEntries,
+  useHasProfile,
   useIsPro,
   useProfile,
   useRecord,

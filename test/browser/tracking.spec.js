@@ -1,5 +1,6 @@
 import { heldOn, june, lapseOn, urgeAt } from '../support/records.js';
 import { expect, recordsOnServer, test } from './support/fixtures.js';
+import { phoneOn } from './support/phone.js';
 import { expectHome, fillUrge, logBet } from './support/steps.js';
 
 const at = '2026-06-04T18:00+02:00';
@@ -180,4 +181,71 @@ test('a chunk cut short leaves the app open, and comes back from the server', as
   await phone.restoreApi();
   await page.reload();
   await expectHome(phone, '1 jour tenu', '20,00 €');
+});
+
+test('a sheet slides away as it was saved, and a second tap on its way adds nothing', async ({
+  phone,
+  start,
+}) => {
+  await start({ at });
+  await phone.tap('Noter une envie');
+  await fillUrge(phone);
+  await phone.role('button', 'Enregistrer').evaluate(async (button) => {
+    button.click();
+    await new Promise((resolve) => setTimeout(resolve));
+    button.click();
+  });
+  await phone.tap(/Historique/);
+  await expect(phone.role('button', /Envie · /)).toHaveCount(1);
+
+  await phone.tap('Faire le point');
+  const [before, after] = await phone.role('button', 'Enregistrer').evaluate(async (button) => {
+    const countButtons = () => button.closest('[role=dialog]').querySelectorAll('button').length;
+    const count = countButtons();
+    button.click();
+    await new Promise((resolve) => setTimeout(resolve));
+    return [count, countButtons()];
+  });
+  expect(after).toBe(before);
+  await expect(phone.role('button', /Humeur.*Journée tenue/)).toBeVisible();
+});
+
+test('two tabs that save offline keep each other’s entries', async ({ phone, page, server, start }) => {
+  const user = await start({ at });
+  const secondTab = phoneOn(await page.context().newPage(), server);
+  async function logUrge(tab) {
+    await tab.tap('Noter une envie');
+    await fillUrge(tab);
+    await tab.tap('Enregistrer');
+    await expect(tab.text('Envie notée')).toBeVisible();
+  }
+  for (const tab of [phone, secondTab]) await tab.cutApi();
+  await secondTab.launch();
+  await logUrge(secondTab);
+  await phone.tap('Continuer ici');
+  await logUrge(phone);
+  await expect(secondTab.text('ouvert dans un autre onglet')).toBeVisible();
+  await phone.restoreApi();
+  await page.reload();
+  await expect.poll(() => recordsOnServer(user, 'urge')).toHaveLength(2);
+});
+
+test('Home and SOS work before the rest of the app has arrived, which then opens by itself', async ({
+  phone,
+  page,
+  start,
+}) => {
+  await start({ at, profile: { quitStart: june(4) } });
+  await page.route('**/parts-*.js', (route) => route.abort());
+  await page.reload();
+  await expect(phone.text('Hors ligne')).toBeVisible();
+  await phone.tap('Bien');
+  await expectHome(phone, '1 jour tenu', '0,00 €');
+  await phone.tap('Noter une envie');
+  await phone.tap(/^SOS/);
+  await expect(phone.role('button', /3114/)).toBeVisible();
+  await page.unrouteAll();
+  await fillUrge(phone);
+  await phone.tap('Enregistrer');
+  await expect(phone.text('Envie notée')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sampleHistory } from '../../dev/sampleHistory.js';
 import { eraseUserKeys } from '../../src/storage/userDisk.js';
@@ -109,6 +110,42 @@ test('an answer that arrives after sign-out writes nothing', async (t) => {
   assert.equal((await phone.sync.run()).code, 'cancelled');
   assert.deepEqual([...phone.storage.items.keys()], []);
 });
+
+test('an entry added to an old week just after launch leaves the rest of that week', async (t) => {
+  const [phone] = await twoDevices(t);
+  await phone.records.write(sampleHistory({ days: 400, urges: 1000, today: june(28) }));
+  const reopened = await relaunch(t, phone);
+  assert.ok(reopened.entries('urge').length < 1000);
+  assert.deepEqual(
+    reopened.entries('urge', '2026-04-29', june(28)).length,
+    phone.entries('urge', '2026-04-29', june(28)).length,
+  );
+
+  await reopened.records.write([{ kind: 'urge', data: urgeAt('2025-09-06T20:00:00+02:00') }]);
+  const again = await relaunch(t, reopened);
+  await again.records.loadAll();
+  assert.equal(again.entries('urge').length, 1001);
+  assert.equal(waitingOn(again).length, waitingOn(phone).length + 1);
+});
+
+for (const [from, to] of [
+  [june(1), june(20)],
+  [june(20), june(1)],
+]) {
+  test(`a crash while an urge moves from ${from} to ${to} leaves one urge, the moved one`, async (t) => {
+    const [phone] = await twoDevices(t);
+    const id = randomUUID();
+    const urgeOn = (day) => [{ kind: 'urge', id, data: urgeAt(`${day}T20:00:00+02:00`) }];
+    await phone.records.write(urgeOn(from));
+    const beforeMove = [...phone.storage.items];
+    await phone.records.write(urgeOn(to));
+    for (const [key, text] of beforeMove) phone.storage.items.set(key, text);
+
+    const reopened = await relaunch(t, phone);
+    assert.deepEqual(reopened.entries('urge'), phone.entries('urge'));
+    assert.deepEqual(waitingOn(reopened), phone.entries('urge'));
+  });
+}
 
 test('ten years travel in pages; a launch then writes nothing, and a save under 32 KB', async (t) => {
   const [phone, tablet] = await twoDevices(t);

@@ -4,5 +4,6 @@ export { DeletingScreen } from './screens/DeletingScreen';
 export { EditProfileScreen } from './screens/EditProfileScreen';
 export { EmailCodeScreen } from './screens/EmailCodeScreen';
 export { FirstPullScreen } from './screens/FirstPullScreen';
+export { OpenElsewhereScreen } from './screens/OpenElsewhereScreen';
 export { ProfileScreen } from './screens/ProfileScreen';
 export { SignInScreen } from './screens/SignInScreen';

@@ -2,7 +2,13 @@ import { createStore } from 'zustand/vanilla';
 import { decodeAll } from '../userDisk.js';
 import { SYNCED, decodeChunk, encodeChunk, periodFor } from './chunkFormat.js';
 
-const URGE_WEEKS_AT_LAUNCH = 12;
+/** These make up most of a long history, and the first screen needs none of the old ones. */
+export const BULKY_KINDS = ['urge', 'breathingSession'];
+// Enough for the days that Home offers to catch up on.
+const BULKY_CHUNKS_AT_LAUNCH = 16;
+
+const isBulky = (chunkName) => BULKY_KINDS.includes(chunkName.split('/')[1]);
+const byPeriod = (a, b) => (a.slice(-10) < b.slice(-10) ? -1 : 1);
 
 /**
  * Every entry in memory, mirroring the chunks on disk. `state` holds `chunks[kind][period]`, replaced
@@ -44,20 +50,18 @@ export async function openEntryTable(disk, onDamage) {
     state.setState({ chunks, waiting: [...waiting] });
   }
 
-  // Old urges are most of a long history, and the first screen shows none of them.
   const names = await disk.list('records');
-  const isUrges = (name) => name.startsWith('records/urge/');
-  let unread = names.filter(isUrges).sort();
+  let unread = names.filter(isBulky).sort(byPeriod);
 
-  /** Reads more urges, latest first. All must have been read before a `put` of any. */
-  async function loadUrges(weeks = Infinity) {
+  /** Reads more chunks of the bulky kinds, latest first. All must be read before a `put` of such a kind. */
+  async function loadMore(count = Infinity) {
     if (unread.length === 0) return;
-    await load(unread.slice(-weeks));
-    unread = unread.slice(0, -weeks);
+    await load(unread.slice(-count));
+    unread = unread.slice(0, -count);
   }
 
-  await load(names.filter((name) => !isUrges(name)));
-  await loadUrges(URGE_WEEKS_AT_LAUNCH);
+  await load(names.filter((name) => !isBulky(name)));
+  await loadMore(BULKY_CHUNKS_AT_LAUNCH);
 
   /** Rewrites only the chunks concerned. Memory follows once the disk has them. */
   async function put(changes) {
@@ -94,5 +98,5 @@ export async function openEntryTable(disk, onDamage) {
     });
   }
 
-  return { state, find, all, loadUrges, isWhole: () => unread.length === 0, put };
+  return { state, find, all, loadMore, isWhole: () => unread.length === 0, put };
 }

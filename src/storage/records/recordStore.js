@@ -2,10 +2,10 @@ import { RECORD_SCHEMAS } from '#rules/records.js';
 import { LIMITS, NATURAL_IDS } from '#rules/vocabulary.js';
 import { createQueue } from '../queue.js';
 import { REJECTED, UNSENT } from './chunkFormat.js';
-import { openEntryTable } from './entryTable.js';
+import { BULKY_KINDS, openEntryTable } from './entryTable.js';
 import { reconcile, toChange } from './reconcile.js';
 
-const URGE_WEEKS_PER_SLICE = 52;
+const CHUNKS_PER_SLICE = 50;
 
 /** One user's records on this device, and their side of the sync protocol. */
 export async function openRecordStore({ disk, now, newId }) {
@@ -20,7 +20,7 @@ export async function openRecordStore({ disk, now, newId }) {
   async function loadAll() {
     while (!table.isWhole()) {
       await new Promise((resolve) => setTimeout(resolve));
-      await inTurn(() => table.loadUrges(URGE_WEEKS_PER_SLICE));
+      await inTurn(() => table.loadMore(CHUNKS_PER_SLICE));
     }
     await inTurn();
   }
@@ -55,7 +55,7 @@ export async function openRecordStore({ disk, now, newId }) {
      */
     write: (edits, { blind = false } = {}) =>
       inTurn(async () => {
-        if (edits.some(({ kind }) => kind === 'urge')) await table.loadUrges();
+        if (edits.some(({ kind }) => BULKY_KINDS.includes(kind))) await table.loadMore();
         const valid = edits.map(validate).filter(({ kind, id }) => !(blind && read(kind, id)));
         const before = valid.map(({ kind, id }) => ({ kind, id, data: read(kind, id) }));
         const written = await stampAndPut(valid, blind);

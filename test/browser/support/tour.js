@@ -3,6 +3,7 @@ import { seedSampleFixtures } from '../../../dev/sampleFixtures.js';
 import { sampleHistory } from '../../../dev/sampleHistory.js';
 import { translatorFor } from '../../support/copy.js';
 import { createUser } from '../../support/user.js';
+import { rareScreens } from './rareScreens.js';
 
 // Walks through every screen, sheet and dialog, and calls `stop(name)` at each.
 
@@ -171,6 +172,7 @@ export const TOURS = {
   tracking: [withHistory, tracking],
   reading: [withHistory, reading],
   pro: [withHistory, pro],
+  rare: [rareScreens],
 };
 
 export async function takeTour(name, { language, onStop, ...rest }) {

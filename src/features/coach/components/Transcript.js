@@ -36,7 +36,7 @@ export function Transcript({ messages, pending, children }) {
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
 
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    if (pending) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [pending]);
 
   return (

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reachedMilestone } from '#rules/milestones.js';
 import { AppText, ButtonRow, Card, showFailure } from '@/shared/components';
@@ -6,7 +5,7 @@ import { useRecord, useSession } from '@/storage';
 import { useFigures } from '../hooks/useFigures';
 
 export function MilestoneCard() {
-  const { current, runStart } = useDeferredValue(useFigures());
+  const { current, runStart } = useFigures();
   const { t } = useTranslation();
   const session = useSession();
   const marked = useRecord('milestone', runStart)?.days ?? 0;

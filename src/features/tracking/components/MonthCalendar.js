@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { earlierDay, listDays, monthEndOf, monthStartOf, shiftDay, weekdayOf } from '#rules/days.js';
 import { WEEKDAYS } from '#rules/vocabulary.js';
 import { AppText, Card, DayMark, PeriodPicker, Touch } from '@/shared/components';
@@ -8,10 +9,29 @@ import { TIGHT_TEXT_SCALE, arrange, corner, size, space, tone } from '@/shared/t
 import { capitalise, showDay, weekdayInitial } from '@/shared/utils';
 import { useDayStatuses } from '../hooks/useDayStatuses';
 
+// Below this width, seven days are too narrow for a thumb unless the card takes the page's margins.
+const NARROW_SCREEN = 350;
+
+const Cell = memo(function Cell({ day, number, label, status, isSelected, disabled, onSelect }) {
+  return (
+    <Touch
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={label}
+      disabled={disabled}
+      style={[styles.cell, isSelected && styles.selected]}
+      onPress={() => onSelect(day)}
+    >
+      <DayMark status={status} number={number} />
+    </Touch>
+  );
+});
+
 /** The month of the `selected` day. */
 export function MonthCalendar({ selected, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN;
   const [first, last] = [monthStartOf(selected), monthEndOf(selected)];
   const statuses = useDayStatuses(first, last);
   const month = showDay(selected, 'month');
@@ -19,7 +39,7 @@ export function MonthCalendar({ selected, onSelect }) {
   const legend = ['held', 'lapse', ...(statuses.includes('withinLimit') ? ['withinLimit'] : []), 'unlogged'];
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.widened]}>
       <PeriodPicker
         title={capitalise(month)}
         previous={{ label: t('tracking.history.previous'), onPress: () => onSelect(shiftDay(first, -1)) }}
@@ -46,17 +66,16 @@ export function MonthCalendar({ selected, onSelect }) {
           <View key={weekday} style={styles.column} />
         ))}
         {listDays(first, last).map((day, index) => (
-          <Touch
+          <Cell
             key={index}
-            role="radio"
-            aria-checked={day === selected}
-            aria-label={`${index + 1} ${month}, ${statusNames[statuses[index]]}`}
+            day={day}
+            number={index + 1}
+            label={`${index + 1} ${month}, ${statusNames[statuses[index]]}`}
+            status={statuses[index]}
+            isSelected={day === selected}
             disabled={day > today}
-            style={[styles.cell, day === selected && styles.selected]}
-            onPress={() => onSelect(day)}
-          >
-            <DayMark status={statuses[index]} number={index + 1} />
-          </Touch>
+            onSelect={onSelect}
+          />
         ))}
       </View>
       <View style={styles.legend}>
@@ -75,6 +94,7 @@ export function MonthCalendar({ selected, onSelect }) {
 const column = { width: '14.28%' };
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs, paddingHorizontal: space.xs, gap: space.xs },
+  widened: { marginHorizontal: -space.md, paddingHorizontal: 0 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   column,
   cell: {

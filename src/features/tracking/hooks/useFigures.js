@@ -1,4 +1,5 @@
 import memoizeOne from 'memoize-one';
+import { useDeferredValue } from 'react';
 import { centsNotWagered } from '#rules/money.js';
 import { streakFigures } from '#rules/streak.js';
 import { useToday } from '@/shared/hooks';
@@ -10,5 +11,6 @@ const figuresOf = memoizeOne((profile, dayLogs, today) => {
   return { ...streakFigures(history), cents: centsNotWagered(history) };
 });
 
-/** The streak's figures, and the money not wagered in `cents`. */
-export const useFigures = () => figuresOf(useProfile(), useDayLogs(), useToday());
+/** The streak's figures, and the money not wagered in `cents`. A save shows first, and they follow. */
+export const useFigures = () =>
+  figuresOf(useDeferredValue(useProfile()), useDeferredValue(useDayLogs()), useToday());

@@ -11,7 +11,6 @@ import {
 } from 'react';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAndroidBack } from '../../hooks';
 import { arrange, corner, space, tone } from '../../theme';
@@ -20,7 +19,14 @@ import { closeSheet, emptySheet, useSheet } from './sheets';
 
 const CLOSED = -1;
 const TALLEST = 680;
-const SLIDE = { duration: 240, easing: Easing.out(Easing.cubic) };
+const SLIDE = {
+  duration: 225,
+  // A cubic ease-out that starts one frame in, or the first frame after a tap would show no movement.
+  easing(progress) {
+    'worklet';
+    return 1 - 0.8 * (1 - progress) ** 3;
+  },
+};
 
 const slide = (sheet, isOpen) => (isOpen ? sheet.current?.expand() : sheet.current?.close());
 const closeOnSwipe = (_from, to) => to === CLOSED && closeSheet();
