@@ -1,7 +1,8 @@
 import { createElement, useDeferredValue, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Failure } from '@/shared/api/failure';
-import { Page, showFailure } from '@/shared/components';
+import { Page, StatusView, showFailure } from '@/shared/components';
 
 const RETRY_MS = 2000;
 
@@ -29,9 +30,17 @@ export function LaterPart({ name }) {
   return parts && createElement(parts[name]);
 }
 
-/** Until its code is there, a screen is a blank page, which has SOS. */
+function LoadingPage(header) {
+  const { t } = useTranslation();
+  return (
+    <Page {...header}>
+      <StatusView title={t('common.loading')} />
+    </Page>
+  );
+}
+
 export const laterScreen = (name, header) =>
   function LaterScreen(props) {
     const { parts } = useLater();
-    return parts ? createElement(parts[name], props) : <Page {...header} />;
+    return parts ? createElement(parts[name], props) : <LoadingPage {...header} />;
   };

@@ -1,9 +1,9 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment } from 'react';
+import { Fragment, useEffect } from 'react';
 import { UnreadableScreen, WelcomeScreen } from '@/features/account/launch';
 import { CrisisScreen, SosScreen } from '@/features/sos/launch';
-import { navigationRef } from '@/shared/navigation';
+import { forgetOpenedTab, navigationRef } from '@/shared/navigation';
 import { usePreferences } from '@/shared/preferences';
 import { tone } from '@/shared/theme';
 import { useAccount, useHasProfile } from '@/storage';
@@ -47,6 +47,11 @@ const inCurrentLanguage = ({ children }) => <InLanguage>{children}</InLanguage>;
 export function RootStack() {
   const phase = useAccount((account) => account.phase);
   const stage = useHasProfile() ? 'tracking' : phase;
+
+  useEffect(() => {
+    if (stage !== 'tracking') forgetOpenedTab();
+  }, [stage]);
+
   return (
     <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={inCurrentLanguage}>

@@ -9,7 +9,10 @@ function TrackingSheets() {
   const [sheets] = useState(() => {
     const openedAt = useClock.getState().now;
     return {
-      CheckIn: { Form: CheckInSheet, likelyParams: { openedAt, day: dayOf(openedAt), didBet: true } },
+      CheckIn: {
+        Form: CheckInSheet,
+        likelyParams: { openedAt, day: dayOf(openedAt), didBet: true, isNow: true },
+      },
       Urge: { Form: UrgeSheet, likelyParams: { openedAt } },
       SavingsGoal: { Form: SavingsGoalSheet },
     };

@@ -1,4 +1,4 @@
-import { StackActions, createNavigationContainerRef } from '@react-navigation/native';
+import { CommonActions, StackActions, createNavigationContainerRef } from '@react-navigation/native';
 
 // Features reach each other by route name, from screens, sheets and toasts alike.
 export const navigationRef = createNavigationContainerRef();
@@ -9,5 +9,11 @@ export const openScreen = (name, params) => navigationRef.navigate(name, params,
 export const replaceScreen = (name, params) => navigationRef.dispatch(StackActions.replace(name, params));
 
 export const openTab = (screen, params) => openScreen('Root', { screen, params });
+
+/** Root outlives an account, and would hand what `openTab` last asked for to the next one. */
+export function forgetOpenedTab() {
+  const [root] = navigationRef.getRootState().routes;
+  if (root.params) navigationRef.dispatch({ ...CommonActions.replaceParams({}), source: root.key });
+}
 
 export const goBack = () => navigationRef.goBack();

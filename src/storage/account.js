@@ -40,34 +40,42 @@ async function endSession(session, { reason, keepEntries } = {}) {
   }
 }
 
-function standAside(session) {
-  if (useAccount.getState().session !== session) return;
+function standAside() {
+  const { session } = useAccount.getState();
+  if (!session) return;
   session.close();
   enter('openElsewhere');
 }
 
+async function openSavedLogin() {
+  const login = await readLogin();
+  if (!login) return { phase: 'signedOut' };
+  if (login.deleting) return { phase: 'deleting', login };
+  const session = await openSession({
+    login,
+    storage: AsyncStorage,
+    server,
+    newId: () => randomUUID(),
+    onUnauthorized: ({ code }) =>
+      endSession(
+        session,
+        code === 'account_deleted' ? { reason: 'deleted' } : { reason: 'expired', keepEntries: true },
+      ),
+  });
+  return { phase: 'signedIn', session };
+}
+
+let latestAttempt;
+
 /** Opens whatever this device was doing when the app last ran. */
 export async function restoreAccount() {
-  try {
-    const login = await readLogin();
-    if (!login) return enter('signedOut');
-    if (login.deleting) return enter('deleting', { login });
-    const session = await openSession({
-      login,
-      storage: AsyncStorage,
-      server,
-      newId: () => randomUUID(),
-      onUnauthorized: ({ code }) =>
-        endSession(
-          session,
-          code === 'account_deleted' ? { reason: 'deleted' } : { reason: 'expired', keepEntries: true },
-        ),
-    });
-    enter('signedIn', { session });
-    claimStore(() => standAside(session));
-  } catch (failure) {
-    enter('unreadable', { failure });
-  }
+  claimStore(standAside);
+  const attempt = openSavedLogin().catch((failure) => ({ phase: 'unreadable', failure }));
+  latestAttempt = attempt;
+  const { phase, ...details } = await attempt;
+  // A slow attempt can end after a retry, and two sessions would write over each other's chunks.
+  if (attempt === latestAttempt) enter(phase, details);
+  else await details.session?.close();
 }
 
 export async function signIn(login) {

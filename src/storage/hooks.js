@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import memoizeOne from 'memoize-one';
-import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { hasPro } from '#rules/entitlement.js';
 import { useClock } from '@/shared/hooks/useClock';
@@ -61,28 +61,3 @@ export function useIsPro() {
 export const useAiConsent = () => useDeviceValue('aiConsent') === true;
 
 export const useCoachStatus = () => useQuery(useSession().ai.statusQuery);
-
-const NO_EDITS = {};
-
-/**
- * What the user has changed in a form, kept while the session lasts so that closing the form loses nothing.
- * Returns `[edits, edit, discard]`; `edit` takes a patch or, after a wait, a function of the latest edits.
- */
-export function useDraft(key) {
-  const { drafts } = useSession();
-  const edits = useStore(drafts, (all) => all[key] ?? NO_EDITS);
-  const edit = (change) =>
-    drafts.setState((all) => {
-      const latest = all[key] ?? NO_EDITS;
-      return { [key]: { ...latest, ...(typeof change === 'function' ? change(latest) : change) } };
-    });
-
-  // Dropped only once the form is gone, or it would go blank as it slides away.
-  const isDiscarded = useRef(false);
-  useEffect(() => () => isDiscarded.current && drafts.setState({ [key]: NO_EDITS }), [drafts, key]);
-  function discard() {
-    isDiscarded.current = true;
-  }
-
-  return [edits, edit, discard];
-}

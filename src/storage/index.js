@@ -14,7 +14,6 @@ export {
   useCountry,
   useDayLogs,
   useDeviceValue,
-  useDraft,
   useEntries,
   useHasProfile,
   useIsPro,
@@ -25,6 +24,7 @@ export {
 } from './hooks';
 export { keepReminders } from './reminderSchedule';
 export { useAiDraft } from './useAiDraft';
+export { useDraft } from './useDraft';
 export { useHistory } from './useHistory';
 export { useSyncStatus } from './useSyncStatus';
 export { useSyncTriggers } from './useSyncTriggers';

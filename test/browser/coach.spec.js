@@ -1,5 +1,8 @@
+import { STAMP } from '../support/changes.js';
+import { profileWith } from '../support/records.js';
+import { createUser } from '../support/user.js';
 import { expect, test } from './support/fixtures.js';
-import { logBet, sendToCoach } from './support/steps.js';
+import { logBet, sendToCoach, signIn } from './support/steps.js';
 
 const LABEL = 'Généré par IA, peut se tromper';
 const reply = (fields) => ({
@@ -122,4 +125,19 @@ test('after a withdrawal the chat stays readable here, and consent can be given 
   await phone.tap('J’accepte');
   await sendToCoach(phone, 'Me revoilà');
   await expect(phone.text(LABEL)).toHaveCount(2);
+});
+
+test('the next account does not open on the last one’s coach topic', async ({ phone, server }) => {
+  const changes = [{ kind: 'profile', id: 'me', updatedAt: STAMP, data: profileWith() }];
+  const next = await createUser(server, { changes, pro: true, consent: true });
+  await phone.openTab('Accueil');
+  await logBet(phone, '10');
+  await phone.tap('Parler au coach');
+  await phone.openTab('Accueil');
+  await phone.tap('Profil');
+  await phone.tap('Me déconnecter');
+  await signIn(phone, next);
+  await expect(phone.role('button', /^SOS, /)).toBeVisible();
+  await phone.openTab('Coach');
+  await expect(phone.role('button', 'Sujet, Une envie')).toBeVisible();
 });

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { getAllScheduledNotificationsAsync, setNotificationChannelAsync } from 'expo-notifications';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { getItemAsync } from 'expo-secure-store';
 import { AppState, Platform } from 'react-native';
+import { emptySheet } from '@/shared/components';
 import { restoreAccount, useAccount } from '@/storage';
 import { App } from '../../app/App';
 import '../../index';
@@ -118,4 +119,27 @@ test('the token lives in the keychain alone, and is dropped after a reinstall', 
   await act(restoreAccount);
   expect(screen.getByText('Créer un compte')).toBeOnTheScreen();
   expect(await getItemAsync('tiensbon.token')).toBeNull();
+});
+
+test('a retry during a slow launch opens one session', async () => {
+  await useAccount.getState().session.close();
+  const sessions = [];
+  const unsubscribe = useAccount.subscribe(({ session }) => sessions.push(session));
+  await act(() => Promise.all([restoreAccount(), restoreAccount()]));
+  unsubscribe();
+  expect(sessions).toHaveLength(1);
+});
+
+test('an urge whose sheet is closed during a slow save leaves no draft', async () => {
+  await press('Noter une envie');
+  for (const choice of ['7', 'Un match', 'J’ai résisté']) await press(choice, 'radio');
+  let finishWrite;
+  AsyncStorage.multiSet.mockImplementationOnce(() => new Promise((resolve) => (finishWrite = resolve)));
+  const sheet = within(screen.getByLabelText('Noter une envie'));
+  await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Enregistrer' })));
+  await act(async () => emptySheet());
+  await act(async () => finishWrite());
+  await screen.findByText('Envie notée.');
+  await press('Noter une envie');
+  expect(screen.getByRole('radio', { name: 'Un match' })).not.toBeChecked();
 });

@@ -55,7 +55,7 @@ export async function rareScreens({ phone, server, t, stop }) {
   await phone.role('button', t('tracking.milestone.seen')).hover();
   await stop('milestone');
 
-  await page.evaluate(() => navigator.locks.request('store', { steal: true }, () => {}));
+  await page.evaluate(() => new BroadcastChannel('store').postMessage('claimed'));
   await stop('open-elsewhere', phone.text(t('account.elsewhere.title')));
 
   await relaunchWith('values/lock', 'true');

@@ -176,14 +176,15 @@ export const TOURS = {
 };
 
 export async function takeTour(name, { language, onStop, ...rest }) {
+  const t = await translatorFor(language);
   async function stop(screen, landmark) {
     await landmark?.waitFor();
+    await rest.phone.text(t('common.loading')).waitFor({ state: 'detached' });
     // A sheet is done sliding once its button stands still.
     for (const button of await rest.phone.page.getByRole('dialog').getByRole('button').first().all())
       await button.click({ trial: true });
     await rest.phone.page.locator('[inert] [role=dialog]:visible').waitFor({ state: 'detached' });
     await onStop(screen);
   }
-  const t = await translatorFor(language);
   for (const leg of TOURS[name]) await leg({ ...rest, t, words: WORDS[language], stop });
 }

@@ -2,15 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Failure } from '@/shared/api';
-import {
-  ActionButton,
-  AppText,
-  Card,
-  FailureNotice,
-  IconLine,
-  Spacer,
-  StatusView,
-} from '@/shared/components';
+import { AppText, ButtonRow, Card, FailureNotice, IconLine, Spacer, StatusView } from '@/shared/components';
 import { useTask } from '@/shared/hooks';
 import { useCoachStatus, useSession } from '@/storage';
 
@@ -67,10 +59,20 @@ export function ConsentForm({ onAccept, onDecline }) {
           <AppText color="quiet">{t('coach.consent.withdraw')}</AppText>
           <Spacer />
           <FailureNotice failure={accept.failure} />
-          <ActionButton label={t('coach.consent.accept')} busy={accept.busy} onPress={accept.run} />
         </>
       )}
-      <ActionButton kind="outline" label={t('coach.consent.decline')} onPress={onDecline} />
+      <ButtonRow
+        buttons={[
+          { label: t('coach.consent.decline'), compact: false, onPress: onDecline },
+          isReady && {
+            label: t('coach.consent.accept'),
+            kind: 'primary',
+            compact: false,
+            busy: accept.busy,
+            onPress: accept.run,
+          },
+        ]}
+      />
     </>
   );
 }

@@ -16,8 +16,8 @@ export function QuotaCard({ resetsAt }) {
       </AppText>
       <ButtonRow
         buttons={[
-          { icon: 'sos', label: t('coach.quota.sos'), onPress: () => openScreen('Sos') },
-          { icon: 'wind', label: t('sos.breathe'), onPress: () => openScreen('Breathing') },
+          { label: t('coach.quota.sos'), onPress: () => openScreen('Sos') },
+          { label: t('sos.breathe'), onPress: () => openScreen('Breathing') },
         ]}
       />
       <HelpLines country={country} kinds={['gambling']} />

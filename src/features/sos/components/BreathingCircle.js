@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -12,10 +12,14 @@ import { BREATH_SECONDS } from '#rules/breathing.js';
 import { arrange, corner, tone } from '@/shared/theme';
 
 const EMPTY = 0.6;
+const WIDEST = 264;
+// Leaves room for the start button on a short screen.
+const SHARE_OF_HEIGHT = 0.38;
 
 /** With reduced motion the circle keeps its size, and brightens and dims instead. */
 export function BreathingCircle({ phase, children }) {
   const isStill = useReducedMotion();
+  const width = Math.min(WIDEST, useWindowDimensions().height * SHARE_OF_HEIGHT);
   const fullness = useSharedValue(EMPTY);
 
   useEffect(() => {
@@ -32,7 +36,7 @@ export function BreathingCircle({ phase, children }) {
   );
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { width, height: width }]}>
       <Animated.View style={[styles.circle, breath]} />
       {children}
     </View>
@@ -43,8 +47,6 @@ const styles = StyleSheet.create({
   frame: {
     ...arrange.centred,
     alignSelf: 'center',
-    width: 264,
-    height: 264,
     borderRadius: corner.round,
     borderWidth: 1,
     borderColor: tone.border,

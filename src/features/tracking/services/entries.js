@@ -8,8 +8,9 @@ import { afterPaint } from '@/shared/utils';
 import { editsToClearDay, editsToClearUrge } from './agreement';
 
 // Each export resolves with whether it saved: the user may back out of a question on the way.
+// `thenOpen` opens a screen over the one that follows a lapse.
 
-async function commit(session, { edit, furtherEdits, day, toast }) {
+async function commit(session, { edit, furtherEdits, day, toast, thenOpen }) {
   if (!furtherEdits) return false;
   const today = dayOf(useClock.getState().now);
   const statusOfDay = () => {
@@ -24,16 +25,21 @@ async function commit(session, { edit, furtherEdits, day, toast }) {
   closeSheet();
   offerUndo(i18n.t(`tracking.saved.${became === 'withinLimit' ? became : toast}`), undo);
   // Putting an old day right is not living a lapse.
-  if (became === 'lapse' && day >= shiftDay(today, -1)) afterPaint(() => openScreen('AfterLapse', { day }));
+  const isNewLapse = became === 'lapse' && day >= shiftDay(today, -1);
+  afterPaint(() => {
+    if (isNewLapse) openScreen('AfterLapse', { day });
+    thenOpen?.();
+  });
   return true;
 }
 
-export const saveDayLog = async (session, dayLog) =>
+export const saveDayLog = async (session, dayLog, thenOpen) =>
   commit(session, {
     edit: { kind: 'dayLog', data: dayLog },
     furtherEdits: dayLog.held ? await editsToClearDay(session, dayLog.date) : [],
     day: dayLog.date,
     toast: dayLog.held ? 'held' : 'day',
+    thenOpen,
   });
 
 export const deleteDayLog = async (session, day) =>
@@ -45,12 +51,13 @@ export const deleteDayLog = async (session, day) =>
   });
 
 /** A bet comes with its `dayLog`, and one save writes both. */
-export const saveUrge = async (session, { id, urge, dayLog }) =>
+export const saveUrge = async (session, { id, urge, dayLog }, thenOpen) =>
   commit(session, {
     edit: { kind: 'urge', id, data: urge },
     furtherEdits: dayLog ? [{ kind: 'dayLog', data: dayLog }] : await editsToClearUrge(session, id),
     day: dayOfUrge(urge),
     toast: 'urge',
+    thenOpen,
   });
 
 export const deleteUrge = async (session, { id, day }) =>

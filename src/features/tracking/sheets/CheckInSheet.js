@@ -34,9 +34,7 @@ export function CheckInSheet({ openedAt, day, didBet, isNow }) {
 
   async function save() {
     const dayLog = validate();
-    if (!dayLog || !(await saveDayLog(session, dayLog))) return;
-    discard();
-    openCrisisLinesFor(note);
+    if (dayLog && (await saveDayLog(session, dayLog, () => openCrisisLinesFor(note)))) discard();
   }
   const remove = async () => (await deleteDayLog(session, fields.day.value)) && discard();
 

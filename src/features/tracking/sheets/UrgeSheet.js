@@ -24,9 +24,8 @@ export function UrgeSheet({ openedAt, id, day }) {
 
   async function save() {
     const records = validate();
-    if (!records || !(await saveUrge(session, { id, ...records }))) return;
-    discard();
-    openCrisisLinesFor(values.note);
+    const answerNote = () => openCrisisLinesFor(values.note);
+    if (records && (await saveUrge(session, { id, ...records }, answerNote))) discard();
   }
   const remove = async () => (await deleteUrge(session, { id, day })) && discard();
 

@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexBasis: 140 },
   number: { ...arrange.row, gap: space.xs + 2 },
 });

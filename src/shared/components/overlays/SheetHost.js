@@ -1,14 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {
-  Activity,
-  memo,
-  startTransition,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { Activity, memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +9,7 @@ import { Covered } from '../layout/Covered';
 import { closeSheet, emptySheet, useSheet } from './sheets';
 
 const CLOSED = -1;
+const RETRY_MS = 100;
 const TALLEST = 680;
 const SLIDE = {
   duration: 225,
@@ -29,7 +21,6 @@ const SLIDE = {
 };
 
 const slide = (sheet, isOpen) => (isOpen ? sheet.current?.expand() : sheet.current?.close());
-const closeOnSwipe = (_from, to) => to === CLOSED && closeSheet();
 
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 const Handle = () => (
@@ -53,22 +44,35 @@ function Forms({ sheets }) {
 }
 
 const Panel = memo(function Panel({ sheets }) {
-  // The sheet ignores a call made before it has measured itself, and then goes by its index.
-  const [index, setIndex] = useState(useSheet.getState().isOpen ? 0 : CLOSED);
+  const hasMoved = useRef(false);
   const sheet = useRef(null);
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const snapPoints = useMemo(() => [Math.min(TALLEST, height - top - space.lg)], [height, top]);
 
   // The slide starts with the tap, not after the form has drawn.
-  useEffect(
-    () =>
-      useSheet.subscribe(({ isOpen }) => {
-        slide(sheet, isOpen);
-        startTransition(() => setIndex(isOpen ? 0 : CLOSED));
-      }),
-    [],
-  );
+  useEffect(() => {
+    let retry;
+    function follow() {
+      const { isOpen } = useSheet.getState();
+      slide(sheet, isOpen);
+      clearTimeout(retry);
+      // The sheet ignores a call made before it has measured itself.
+      if (isOpen) retry = setTimeout(() => hasMoved.current || follow(), RETRY_MS);
+    }
+    follow();
+    const unsubscribe = useSheet.subscribe(follow);
+    return () => {
+      unsubscribe();
+      clearTimeout(retry);
+    };
+  }, []);
+
+  function startMoving(_from, to) {
+    hasMoved.current = true;
+    // It may be a swipe.
+    if (to === CLOSED) closeSheet();
+  }
 
   // A slide can end after the next open or close was asked for.
   function settle(reached) {
@@ -80,7 +84,7 @@ const Panel = memo(function Panel({ sheets }) {
   return (
     <BottomSheet
       ref={sheet}
-      index={index}
+      index={CLOSED}
       snapPoints={snapPoints}
       topInset={top}
       animationConfigs={SLIDE}
@@ -94,7 +98,7 @@ const Panel = memo(function Panel({ sheets }) {
       accessibilityLabel={null}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onAnimate={closeOnSwipe}
+      onAnimate={startMoving}
       onChange={settle}
     >
       <Forms sheets={sheets} />
