@@ -5,13 +5,12 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { LockGate } from '@/features/account/launch';
-import { Deferred } from '@/shared/components';
 import { startClock, useHasElapsed } from '@/shared/hooks';
 import { KeyboardProvider } from '@/shared/platform/keyboard';
 import { tone } from '@/shared/theme';
 import { SessionContext, useAccount } from '@/storage';
 import { ErrorBoundary } from './ErrorBoundary';
-import { LaterPart, LaterPartsLoader } from './LaterPart';
+import { LaterPart, useLoadLaterParts } from './LaterPart';
 import { Overlays } from './Overlays';
 import { RootStack } from './RootStack';
 
@@ -35,12 +34,10 @@ function AfterSplash({ children }) {
 
 function CurrentAccount() {
   const session = useAccount((account) => account.session);
+  useLoadLaterParts();
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session?.queryClient ?? signedOutQueries}>
-        <Deferred>
-          <LaterPartsLoader />
-        </Deferred>
         {session && <LaterPart name="SessionDuties" />}
         <LockGate>
           <Overlays>

@@ -1,4 +1,4 @@
-import { createElement, useDeferredValue, useEffect } from 'react';
+import { createElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 import { Failure } from '@/shared/api/failure';
@@ -19,15 +19,16 @@ const loadParts = () =>
     },
   );
 
-export function LaterPartsLoader() {
-  useEffect(() => void loadParts(), []);
-  return null;
+/** Starts as the first screen begins to draw, so that the download runs beside it. */
+export function useLoadLaterParts() {
+  useState(loadParts);
 }
 
-/** For what no one is waiting on: a tap interrupts its first drawing. */
-export function LaterPart({ name }) {
-  const parts = useDeferredValue(useLater().parts);
-  return parts && createElement(parts[name]);
+/** A tap interrupts its first drawing, unless the user `isWaiting` for it. */
+export function LaterPart({ name, isWaiting }) {
+  const { parts } = useLater();
+  const isDue = useDeferredValue(parts !== null, false) || isWaiting;
+  return parts && isDue && createElement(parts[name]);
 }
 
 function LoadingPage(header) {

@@ -18,6 +18,8 @@ function UnderSheets({ children }) {
   return <Covered isCovered={isSheetOpen && canShowSheet}>{children}</Covered>;
 }
 
+const Sheets = () => <LaterPart name="Sheets" isWaiting={useSheet(({ content }) => content !== null)} />;
+
 const Messages = () => (
   <>
     <ToastHost />
@@ -42,7 +44,7 @@ export function Overlays({ children }) {
   return (
     <>
       <UnderSheets>{children}</UnderSheets>
-      {hasProfile && <LaterPart name="Sheets" />}
+      {hasProfile && <Sheets />}
       <Deferred>
         <Messages />
       </Deferred>

@@ -14,6 +14,7 @@ function TrackingSheets() {
         likelyParams: { openedAt, day: dayOf(openedAt), didBet: true, isNow: true },
       },
       Urge: { Form: UrgeSheet, likelyParams: { openedAt } },
+      DatedUrge: { Form: UrgeSheet, likelyParams: { openedAt, day: dayOf(openedAt) } },
       SavingsGoal: { Form: SavingsGoalSheet },
     };
   });

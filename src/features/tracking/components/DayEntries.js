@@ -35,7 +35,7 @@ function UrgeRow({ entry: { id, data }, day }) {
       )}
       title={joinFacts(t(`terms.trigger.${data.trigger}`), t(`terms.outcome.${data.outcome}`))}
       detail={data.note}
-      onPress={() => openSheet('Urge', { id, day })}
+      onPress={() => openSheet('DatedUrge', { id, day })}
     />
   );
 }
@@ -70,7 +70,7 @@ export function DayEntries({ day }) {
       <ButtonRow
         buttons={[
           !log && { label: t('tracking.history.addCheckIn'), onPress: () => openSheet('CheckIn', { day }) },
-          { label: t('tracking.history.addUrge'), onPress: () => openSheet('Urge', { day }) },
+          { label: t('tracking.history.addUrge'), onPress: () => openSheet('DatedUrge', { day }) },
         ]}
       />
     </Section>

@@ -29,14 +29,14 @@ const Handle = () => (
   </View>
 );
 
-/** Each form is drawn ahead, unseen, so that opening it only has to reveal it. */
+/** Each form is drawn ahead, unseen, so that opening it only has to reveal it. A used one is replaced. */
 function Forms({ sheets }) {
   const content = useSheet((sheet) => sheet.content);
-  const round = useSheet((sheet) => sheet.round);
+  const uses = useSheet((sheet) => sheet.uses);
   return Object.entries(sheets).map(([name, { Form, likelyParams }]) => {
     const isShown = content?.name === name;
     return (
-      <Activity key={name + round} mode={isShown ? 'visible' : 'hidden'}>
+      <Activity key={name + (uses[name] ?? 0)} mode={isShown ? 'visible' : 'hidden'}>
         <Form {...(isShown ? content.params : likelyParams)} />
       </Activity>
     );
