@@ -6,6 +6,7 @@ import { hasPro } from '#rules/entitlement.js';
 import { useClock } from '@/shared/hooks/useClock';
 import { usePreferences } from '@/shared/preferences';
 import { entriesOf } from './records/queries';
+import { useStoreInSight } from './useStoreInSight';
 
 export const SessionContext = createContext(null);
 
@@ -14,7 +15,8 @@ const NOBODY = createStore(() => ({ chunks: {} }));
 
 export const useSession = () => useContext(SessionContext);
 
-const usePeriods = (kind) => useStore(useSession()?.records.state ?? NOBODY, ({ chunks }) => chunks[kind]);
+const usePeriods = (kind) =>
+  useStoreInSight(useSession()?.records.state ?? NOBODY, ({ chunks }) => chunks[kind]);
 
 /** `{id, data}` for each record of a kind, or for those of a span of days, in no order. */
 export function useEntries(kind, from, to) {
@@ -35,7 +37,7 @@ export const useDayLogs = () => allDayLogs(usePeriods('dayLog'));
 
 function useRecordPart(kind, id, partOf) {
   const records = useSession()?.records;
-  return useStore(records?.state ?? NOBODY, () => partOf(records?.read(kind, id) ?? null));
+  return useStoreInSight(records?.state ?? NOBODY, () => partOf(records?.read(kind, id) ?? null));
 }
 
 export const useRecord = (kind, id) => useRecordPart(kind, id, (record) => record);
