@@ -34,17 +34,17 @@ export function SosScreen() {
       actions={<RoundButton icon="close" label={t('common.close')} onPress={goBack} />}
     >
       <WaitTimer key={round} onAgain={() => setRound(round + 1)} />
-      {profile?.reasons.length > 0 && (
-        <Card label={t('terms.reasons')}>
-          {profile.reasons.map((reason, index) => (
-            <AppText key={index} look="strong">
-              {reason}
-            </AppText>
-          ))}
-        </Card>
-      )}
-      <ActionButton icon="wind" label={t('sos.breathe')} onPress={() => openScreen('Breathing')} />
       <Deferred>
+        {profile?.reasons.length > 0 && (
+          <Card label={t('terms.reasons')}>
+            {profile.reasons.map((reason, index) => (
+              <AppText key={index} look="strong">
+                {reason}
+              </AppText>
+            ))}
+          </Card>
+        )}
+        <ActionButton icon="wind" label={t('sos.breathe')} onPress={() => openScreen('Breathing')} />
         {isPro && coach}
         {profile ? <HelpLines country={profile.country} /> : <DeviceHelpLines />}
         {!isPro && coach}
