@@ -1,4 +1,5 @@
-const isApiCall = ({ pathname }) => pathname !== '/' && !/^\/(_expo|assets|favicon|health)/.test(pathname);
+const isApiCall = ({ pathname }) =>
+  pathname !== '/' && !/^\/(_expo|assets|favicon|health|wake)/.test(pathname);
 
 /** The app in one browser page, handled as a user would: by what is on screen. */
 export function phoneOn(page, server) {
