@@ -135,11 +135,12 @@ test('an urge whose sheet is closed during a slow save leaves no draft', async (
   for (const choice of ['7', 'Un match', 'J’ai résisté']) await press(choice, 'radio');
   let finishWrite;
   AsyncStorage.multiSet.mockImplementationOnce(() => new Promise((resolve) => (finishWrite = resolve)));
-  const sheet = within(screen.getByLabelText('Noter une envie'));
-  await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Enregistrer' })));
+  // The test renderer also finds the forms that are drawn ahead.
+  const sheet = () => within(screen.getAllByLabelText('Noter une envie')[0]);
+  await act(async () => fireEvent.press(sheet().getByRole('button', { name: 'Enregistrer' })));
   await act(async () => emptySheet());
   await act(async () => finishWrite());
   await screen.findByText('Envie notée.');
   await press('Noter une envie');
-  expect(screen.getByRole('radio', { name: 'Un match' })).not.toBeChecked();
+  expect(sheet().getByRole('radio', { name: 'Un match' })).not.toBeChecked();
 });
